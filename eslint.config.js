@@ -32,7 +32,10 @@ export default defineConfig(
     languageOptions: { parserOptions: { projectService: true, tsconfigRootDir: import.meta.dirname } },
     rules: {
       "@typescript-eslint/explicit-module-boundary-types": "error",
-      "@typescript-eslint/switch-exhaustiveness-check": ["error", { considerDefaultExhaustiveForUnions: true }],
+      "@typescript-eslint/switch-exhaustiveness-check": [
+        "error",
+        { considerDefaultExhaustiveForUnions: true },
+      ],
       "@typescript-eslint/no-unused-vars": ["error", { argsIgnorePattern: "^_", ignoreRestSiblings: true }],
     },
   },
@@ -54,11 +57,17 @@ export default defineConfig(
   },
   {
     files: ["mobile/**"],
-    rules: forbidImports(["**/server/**", "@county-revenue/server"], "The app shares only core with the server."),
+    rules: forbidImports(
+      ["**/server/**", "@county-revenue/server"],
+      "The app shares only core with the server.",
+    ),
   },
   {
     files: ["server/**"],
-    rules: forbidImports(["**/mobile/**", "@county-revenue/mobile"], "The server shares only core with the app."),
+    rules: forbidImports(
+      ["**/mobile/**", "@county-revenue/mobile"],
+      "The server shares only core with the app.",
+    ),
   },
   { files: tests, languageOptions: { globals: globals.jest } },
 );

@@ -1,0 +1,194 @@
+import { z } from "zod";
+import { ROLES } from "../access";
+import { PENALTY_RULE_KINDS } from "../bills/penalties";
+import { BASIS_POINTS_IN_WHOLE } from "../money";
+import type { Endpoint } from "./endpoint";
+import * as field from "./fields";
+
+export const STREAM_UNITS = ["day", "year", "stall", "plot"] as const;
+const MAX_TERM_DAYS = 3650;
+
+export const zone = z.object({ id: field.id, name: z.string() });
+export type Zone = z.infer<typeof zone>;
+
+export const user = z.object({
+  id: field.id,
+  name: z.string(),
+  email: z.string(),
+  role: z.enum(ROLES),
+  zoneIds: z.array(field.id),
+  active: z.boolean(),
+  createdAt: field.timestamp,
+});
+export type User = z.infer<typeof user>;
+
+export const stream = z.object({
+  id: field.id,
+  name: z.string(),
+  code: z.string(),
+  unitRateCents: field.cents,
+  unit: z.enum(STREAM_UNITS),
+  defaultDueDays: field.count,
+  active: z.boolean(),
+});
+export type Stream = z.infer<typeof stream>;
+
+export const penaltyRule = z.object({
+  id: field.id,
+  streamId: field.id,
+  kind: z.enum(PENALTY_RULE_KINDS),
+  value: z.int().describe("Cents when flat, basis points when percent"),
+  graceDays: field.count,
+  active: z.boolean(),
+});
+export type PenaltyRule = z.infer<typeof penaltyRule>;
+
+export const auditEntry = z.object({
+  id: field.id,
+  actorId: field.id.nullable().describe("Null when the server acted by itself"),
+  actorName: z.string().nullable(),
+  action: z.string(),
+  targetId: field.id,
+  at: field.timestamp,
+  detail: z.string(),
+});
+export type AuditEntry = z.infer<typeof auditEntry>;
+
+const zoneFields = z.object({ name: field.text("Name", 80) });
+
+const userFields = z.object({
+  name: field.text("Name", 120),
+  email: field.email,
+  role: z.enum(ROLES),
+  zoneIds: z.array(field.id).max(500, "A user can hold at most 500 zones."),
+});
+
+const streamFields = z.object({
+  name: field.text("Name", 80),
+  code: field.text("Code", 20).toUpperCase(),
+  unitRateCents: field.positiveCents("Rate"),
+  unit: z.enum(STREAM_UNITS),
+  defaultDueDays: field.wholeNumber("Days until due", 0, MAX_TERM_DAYS),
+});
+
+const ruleFields = z.object({
+  kind: z.enum(PENALTY_RULE_KINDS),
+  value: field.positiveCents("Value"),
+  graceDays: field.wholeNumber("Grace days", 0, MAX_TERM_DAYS),
+});
+
+/** An edit is checked against the whole rule as it would become. */
+export const wholePenaltyRule = ruleFields.refine(
+  (rule) => rule.kind === "flat" || rule.value <= BASIS_POINTS_IN_WHOLE,
+  { path: ["value"], error: field.PERCENT_RANGE_MESSAGE },
+);
+
+const newId = { id: field.id.optional() };
+const active = { active: z.boolean().optional() };
+
+export const adminEndpoints = {
+  listZones: {
+    summary: "The zones that the caller holds",
+    method: "GET",
+    path: "/zones",
+    access: "staff",
+    input: z.object(field.paging),
+    output: field.page(zone),
+  },
+  createZone: {
+    summary: "Add a zone",
+    method: "POST",
+    path: "/zones",
+    access: "official",
+    input: zoneFields.extend(newId),
+    output: zone,
+  },
+  updateZone: {
+    summary: "Rename a zone",
+    method: "PATCH",
+    path: "/zones/:zoneId",
+    access: "official",
+    input: zoneFields.extend({ zoneId: field.id }),
+    output: zone,
+  },
+  listUsers: {
+    summary: "Collectors and officials",
+    method: "GET",
+    path: "/users",
+    access: "official",
+    input: z.object(field.paging),
+    output: field.page(user),
+  },
+  createUser: {
+    summary: "Add a user",
+    method: "POST",
+    path: "/users",
+    access: "official",
+    input: userFields.extend(newId),
+    output: user,
+  },
+  updateUser: {
+    summary: "Edit, activate or deactivate a user",
+    method: "PATCH",
+    path: "/users/:userId",
+    access: "official",
+    input: userFields.partial().extend({ userId: field.id, ...active }),
+    output: user,
+  },
+  listStreams: {
+    summary: "Revenue streams, inactive ones included",
+    method: "GET",
+    path: "/streams",
+    access: "staff",
+    input: z.object(field.paging),
+    output: field.page(stream),
+  },
+  createStream: {
+    summary: "Add a revenue stream",
+    method: "POST",
+    path: "/streams",
+    access: "official",
+    input: streamFields.extend(newId),
+    output: stream,
+  },
+  updateStream: {
+    summary: "Edit, activate or deactivate a revenue stream",
+    method: "PATCH",
+    path: "/streams/:streamId",
+    access: "official",
+    input: streamFields.partial().extend({ streamId: field.id, ...active }),
+    output: stream,
+  },
+  listPenaltyRules: {
+    summary: "Late penalty rules, inactive ones included",
+    method: "GET",
+    path: "/penalty-rules",
+    access: "staff",
+    input: z.object({ streamId: field.id.optional(), ...field.paging }),
+    output: field.page(penaltyRule),
+  },
+  createPenaltyRule: {
+    summary: "Add a late penalty rule to a stream",
+    method: "POST",
+    path: "/penalty-rules",
+    access: "official",
+    input: wholePenaltyRule.safeExtend({ streamId: field.id, ...newId }),
+    output: penaltyRule,
+  },
+  updatePenaltyRule: {
+    summary: "Edit, activate or deactivate a penalty rule",
+    method: "PATCH",
+    path: "/penalty-rules/:ruleId",
+    access: "official",
+    input: ruleFields.partial().extend({ ruleId: field.id, ...active }),
+    output: penaltyRule,
+  },
+  listAuditEntries: {
+    summary: "The audit trail, newest first",
+    method: "GET",
+    path: "/audit-entries",
+    access: "official",
+    input: z.object({ targetId: field.id.optional(), ...field.paging }),
+    output: field.page(auditEntry),
+  },
+} as const satisfies Record<string, Endpoint>;

@@ -1,0 +1,102 @@
+import { z } from "zod";
+import { BILL_STATUSES } from "../bills/ledger";
+import { matchKey } from "../text";
+import { STREAM_UNITS } from "./admin";
+import type { Endpoint } from "./endpoint";
+import * as field from "./fields";
+import { payment } from "./payments";
+import { penalty } from "./penalties";
+import { receipt } from "./receipts";
+
+export const bill = z.object({
+  id: field.id,
+  number: z.string(),
+  payCode: z.string().describe("The account to give when paying by Paybill"),
+  payerId: field.id,
+  payerName: z.string(),
+  payerPhone: z.string(),
+  streamId: field.id,
+  streamName: z.string(),
+  unit: z.enum(STREAM_UNITS),
+  reference: z.string(),
+  quantity: field.count,
+  unitRateCents: field.cents,
+  amountCents: field.cents,
+  penaltyCents: field.cents,
+  paidCents: field.cents,
+  balanceCents: field.cents,
+  dueDate: z.iso.date(),
+  graceDays: field.count,
+  status: z.enum(BILL_STATUSES),
+  collectorId: field.id,
+  zoneId: field.id,
+  note: z.string().nullable(),
+  createdAt: field.timestamp,
+  cancelledAt: field.timestamp.nullable(),
+  cancelReason: z.string().nullable(),
+  localOnly: z.boolean().describe("True only on a phone, for a bill that has not synced"),
+});
+export type Bill = z.infer<typeof bill>;
+
+export const billDetail = bill.extend({
+  penalties: z.array(penalty),
+  proposedPenalties: z.array(
+    z.object({ ruleId: field.id, amountCents: field.cents, basisPoints: z.int().nullable() }),
+  ),
+  payments: z.array(payment),
+  receipts: z.array(receipt),
+});
+export type BillDetail = z.infer<typeof billDetail>;
+
+export const billReference = field
+  .text("Reference", 60)
+  .refine((reference) => matchKey(reference) !== "", "Reference must contain a letter or a digit.");
+
+export const billEndpoints = {
+  listBills: {
+    summary: "Bills in the caller's zones, newest first. `unpaid` means a balance above zero",
+    method: "GET",
+    path: "/bills",
+    access: "staff",
+    input: z.object({
+      payerId: field.id.optional(),
+      status: z.enum(BILL_STATUSES).optional(),
+      unpaid: field.flagParameter.optional(),
+      ...field.paging,
+    }),
+    output: field.page(bill),
+  },
+  getBill: {
+    summary: "A bill with its penalties, payments and receipts, each oldest first",
+    method: "GET",
+    path: "/bills/:billId",
+    access: "staff",
+    input: z.object({ billId: field.id }),
+    output: billDetail,
+  },
+  createBill: {
+    summary: "Bill a payer. The server computes the total and gives the number",
+    method: "POST",
+    path: "/bills",
+    access: "staff",
+    input: z.object({
+      id: field.id.optional(),
+      payerId: field.id,
+      streamId: field.id,
+      quantity: field.wholeNumber("Quantity", 1, 1_000_000),
+      reference: billReference,
+      unitRateCents: field.positiveCents("Rate").optional(),
+      dueDate: field.day("Due date").optional(),
+      note: field.optionalText("Note", 500),
+    }),
+    output: billDetail,
+  },
+  cancelBill: {
+    summary: "Cancel a bill that has no successful payment",
+    method: "POST",
+    path: "/bills/:billId/cancel",
+    access: "official",
+    input: z.object({ billId: field.id, reason: field.optionalReason }),
+    output: billDetail,
+  },
+} as const satisfies Record<string, Endpoint>;

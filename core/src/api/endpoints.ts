@@ -1,0 +1,42 @@
+import type { z } from "zod";
+import { adminEndpoints } from "./admin";
+import { billEndpoints } from "./bills";
+import { homeEndpoints } from "./home";
+import { payerEndpoints } from "./payers";
+import { paymentEndpoints } from "./payments";
+import { penaltyEndpoints } from "./penalties";
+import { quickPayEndpoints } from "./quickPay";
+import { receiptEndpoints } from "./receipts";
+import { reminderEndpoints } from "./reminders";
+import { reportEndpoints } from "./reports";
+import { reviewEndpoints } from "./review";
+import { sessionEndpoints } from "./session";
+import { statementEndpoints } from "./statements";
+import { syncEndpoints } from "./sync";
+
+/** Every route that the app calls. */
+export const endpoints = {
+  ...sessionEndpoints,
+  ...homeEndpoints,
+  ...adminEndpoints,
+  ...payerEndpoints,
+  ...billEndpoints,
+  ...penaltyEndpoints,
+  ...reminderEndpoints,
+  ...syncEndpoints,
+  ...quickPayEndpoints,
+  ...paymentEndpoints,
+  ...receiptEndpoints,
+  ...reviewEndpoints,
+  ...statementEndpoints,
+  ...reportEndpoints,
+};
+
+export type Endpoints = typeof endpoints;
+export type EndpointName = keyof Endpoints;
+
+/** What a caller sends. */
+export type Input<Name extends EndpointName> = z.input<Endpoints[Name]["input"]>;
+/** The same after validation: trimmed, normalised and with defaults. */
+export type ParsedInput<Name extends EndpointName> = z.output<Endpoints[Name]["input"]>;
+export type Output<Name extends EndpointName> = z.output<Endpoints[Name]["output"]>;

@@ -1,0 +1,103 @@
+import { z } from "zod";
+import { DECLINE_KINDS } from "../payments/declines";
+import { PAYMENT_CHANNELS, PAYMENT_STATUSES, POLL_SECONDS } from "../payments/states";
+import { VERIFY_RESULTS } from "../payments/verify";
+import type { Endpoint } from "./endpoint";
+import * as field from "./fields";
+
+export const payment = z.object({
+  id: field.id,
+  billId: field.id,
+  phone: z.string(),
+  amountCents: field.cents,
+  status: z.enum(PAYMENT_STATUSES),
+  gatewayRequestId: z.string().nullable(),
+  transactionCode: z.string().nullable(),
+  failureReason: z.string().nullable(),
+  collectorId: field.id,
+  createdAt: field.timestamp,
+  settledAt: field.timestamp.nullable(),
+  channel: z.enum(PAYMENT_CHANNELS),
+  declineKind: z.enum(DECLINE_KINDS).nullable(),
+  held: z.boolean().describe("M-Pesa reported money that did not add up, and an official must review it"),
+  receiptId: field.id.nullable(),
+  billNumber: z.string(),
+  reference: z.string(),
+  payerName: z.string(),
+});
+export type Payment = z.infer<typeof payment>;
+
+export const verification = z.object({
+  found: z.boolean(),
+  result: z.enum(VERIFY_RESULTS),
+  message: z.string(),
+  amountCents: field.cents.optional(),
+  billNumber: z.string().optional(),
+  at: field.timestamp.optional(),
+  reference: z.string().optional(),
+  payerName: z.string().optional(),
+  transactionCode: z.string().optional(),
+  billId: field.id.optional(),
+  receiptId: field.id.optional(),
+  balanceCents: field.cents.optional(),
+});
+export type Verification = z.infer<typeof verification>;
+
+export const paymentEndpoints = {
+  createPayment: {
+    summary: "Send a prompt. Answers at once; the same id and body again returns the same payment",
+    method: "POST",
+    path: "/payments",
+    access: "staff",
+    input: z.object({
+      id: field.id.optional(),
+      billId: field.id,
+      phone: field.phone,
+      amountCents: field.positiveCents("Amount"),
+      confirmUnknown: z.boolean().optional(),
+    }),
+    output: payment,
+  },
+  getPayment: {
+    summary: "A payment. `wait` holds the answer until its status differs from `seen`, or changes",
+    method: "GET",
+    path: "/payments/:paymentId",
+    access: "staff",
+    input: z.object({
+      paymentId: field.id,
+      wait: field.numberParameter("Wait", 0, POLL_SECONDS).optional(),
+      seen: z.enum(PAYMENT_STATUSES).optional(),
+    }),
+    output: payment,
+  },
+  listPayments: {
+    summary: "Payments in the caller's zones, newest first. `unresolved` means live or timed out",
+    method: "GET",
+    path: "/payments",
+    access: "staff",
+    input: z.object({
+      billId: field.id.optional(),
+      state: z.enum(["live", "unresolved"]).optional(),
+      mine: field.flagParameter.optional(),
+      ...field.paging,
+    }),
+    output: field.page(payment),
+  },
+  verifyPayment: {
+    summary: "Check a code or pasted M-Pesa message, a bill number, both, or a receipt number",
+    method: "GET",
+    path: "/payments/verify",
+    access: "staff",
+    input: z
+      .object({
+        code: field.optionalText("Code", 1000),
+        bill: field.optionalText("Bill number", 40),
+        receipt: field.optionalText("Receipt number", 40),
+      })
+      .refine((target) => target.code ?? target.bill ?? target.receipt, {
+        path: ["code"],
+        error: "Enter a transaction code, a bill number or a receipt number.",
+      }),
+    output: verification,
+  },
+} as const satisfies Record<string, Endpoint>;

@@ -1,0 +1,31 @@
+import { DAY_MS } from "../clock";
+import { refuse } from "../refusals";
+import { billBalance, type BillLedger } from "./ledger";
+
+/** Rolling, and freed by an SMS that fails. */
+export const REMINDER_INTERVAL_MS = DAY_MS;
+
+export function assertNotCancelled(bill: BillLedger): void {
+  if (bill.cancelledAt) throw refuse("bill_cancelled");
+}
+
+/** Prompts and reminders are for bills that still owe something. */
+export function assertOwing(bill: BillLedger): void {
+  assertNotCancelled(bill);
+  if (billBalance(bill) <= 0) throw refuse("bill_paid");
+}
+
+/** While a payer is looking at an amount, nothing may lower what they owe. */
+export function assertCanWaive(hasLivePrompt: boolean): void {
+  if (hasLivePrompt) throw refuse("payment_in_progress");
+}
+
+export function assertCanCancel(bill: BillLedger, hasLivePrompt: boolean): void {
+  if (bill.paidCents > 0) throw refuse("bill_has_payment");
+  assertCanWaive(hasLivePrompt);
+}
+
+/** `lastSentAt` is the time of the bill's latest reminder whose SMS has not failed. */
+export function isReminderAllowed(lastSentAt: Date | string | null, now: Date): boolean {
+  return lastSentAt === null || now.getTime() - new Date(lastSentAt).getTime() >= REMINDER_INTERVAL_MS;
+}

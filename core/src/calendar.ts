@@ -1,0 +1,52 @@
+import { addMilliseconds, DAY_MS, HOUR_MS } from "./clock";
+
+/** A Nairobi calendar day, `YYYY-MM-DD`. Days in this form sort and compare as text. */
+export type Day = string;
+
+// Kenya is UTC+3 all year, so arithmetic is exact and needs no time zone data on the phone.
+const NAIROBI_OFFSET_MS = 3 * HOUR_MS;
+
+export const MONTH_NAMES = "Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec".split(" ");
+
+/** `2026-11-18 14:05:27` */
+export function nairobiDateTime(instant: Date | string): string {
+  return addMilliseconds(instant, NAIROBI_OFFSET_MS).toISOString().slice(0, 19).replace("T", " ");
+}
+
+export function nairobiDay(instant: Date | string): Day {
+  return nairobiDateTime(instant).slice(0, 10);
+}
+
+/** The instant at which Nairobi's clocks read `YYYY-MM-DD HH:mm:ss`, or null if they never do. */
+export function fromNairobiDateTime(dateTime: string): Date | null {
+  const instant = new Date(`${dateTime.replace(" ", "T")}+03:00`);
+  return !Number.isNaN(instant.getTime()) && nairobiDateTime(instant) === dateTime ? instant : null;
+}
+
+export function startOfDay(day: Day): Date {
+  return new Date(Date.parse(day) - NAIROBI_OFFSET_MS);
+}
+
+export function addDays(day: Day, days: number): Day {
+  return nairobiDay(addMilliseconds(startOfDay(day), days * DAY_MS));
+}
+
+export function daysBetween(from: Day, to: Day): number {
+  return (Date.parse(to) - Date.parse(from)) / DAY_MS;
+}
+
+/** `18 Nov 2026` */
+export function formatDay(day: Day): string {
+  const [year, month, date] = day.split("-").map(Number);
+  return `${date} ${MONTH_NAMES[Number(month) - 1]} ${year}`;
+}
+
+/** `14:05` */
+export function formatTime(instant: Date | string): string {
+  return nairobiDateTime(instant).slice(11, 16);
+}
+
+/** `18 Nov 2026, 14:05` */
+export function formatDateTime(instant: Date | string): string {
+  return `${formatDay(nairobiDay(instant))}, ${formatTime(instant)}`;
+}

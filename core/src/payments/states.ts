@@ -1,0 +1,64 @@
+import { addMilliseconds, HOUR_MS, MINUTE_MS, SECOND_MS } from "../clock";
+
+export const PAYMENT_STATUSES = [
+  "initiated",
+  "pending",
+  "success",
+  "failed",
+  "cancelled",
+  "timeout",
+] as const;
+export type PaymentStatus = (typeof PAYMENT_STATUSES)[number];
+
+export const PAYMENT_CHANNELS = ["prompt", "paybill"] as const;
+export type PaymentChannel = (typeof PAYMENT_CHANNELS)[number];
+
+/** How the county learned that money had moved. */
+export const PAYMENT_SOURCES = ["callback", "query", "notice", "statement", "review"] as const;
+export type PaymentSource = (typeof PAYMENT_SOURCES)[number];
+
+/** The payer may be looking at the prompt. */
+export const LIVE_STATUSES = ["initiated", "pending"] as const satisfies PaymentStatus[];
+
+export const PROMPT_TIMEOUT_MS = 90 * SECOND_MS;
+export const POLL_SECONDS = 3;
+
+/** When the gateway is asked about a timed-out payment, counted from the timeout. */
+const QUERY_DELAYS_MS = [0, 2 * MINUTE_MS, 10 * MINUTE_MS, HOUR_MS, 24 * HOUR_MS];
+
+/** Success is final and beats everything else. A timeout is only "unknown", so any result may follow it. */
+const PREVIOUS_STATUSES: Record<PaymentStatus, readonly PaymentStatus[]> = {
+  initiated: [],
+  pending: ["initiated"],
+  timeout: LIVE_STATUSES,
+  failed: [...LIVE_STATUSES, "timeout"],
+  cancelled: [...LIVE_STATUSES, "timeout"],
+  success: [...LIVE_STATUSES, "timeout", "failed", "cancelled"],
+};
+
+export function statusesBefore(next: PaymentStatus): readonly PaymentStatus[] {
+  return PREVIOUS_STATUSES[next];
+}
+
+export function canBecome(current: PaymentStatus, next: PaymentStatus): boolean {
+  return statusesBefore(next).includes(current);
+}
+
+export function isLive(status: PaymentStatus): boolean {
+  return canBecome(status, "timeout");
+}
+
+/** Live or timed out: the money may or may not have moved. */
+export function isUnresolved(status: PaymentStatus): boolean {
+  return canBecome(status, "failed");
+}
+
+export function promptExpiry(createdAt: Date | string): Date {
+  return addMilliseconds(createdAt, PROMPT_TIMEOUT_MS);
+}
+
+/** The first scheduled query after `now`, or null once only a statement can tell. */
+export function nextQueryTime(createdAt: Date | string, now: Date): Date | null {
+  const times = QUERY_DELAYS_MS.map((delay) => addMilliseconds(promptExpiry(createdAt), delay));
+  return times.find((time) => time > now) ?? null;
+}

@@ -1,0 +1,87 @@
+/** A request that did not succeed. Its message can be shown to the user as it is. */
+export class ApiError extends Error {
+  override readonly name = "ApiError";
+
+  constructor(
+    /** The HTTP status, or 0 when no answer came. */
+    readonly status: number,
+    readonly code: string,
+    message: string,
+    /** The input at fault, if one is. */
+    readonly field?: string,
+  ) {
+    super(message);
+  }
+}
+
+/** By name, because the server's bundles each hold their own copy of the class. */
+export function isApiError(error: unknown): error is ApiError {
+  return error instanceof Error && error.name === "ApiError";
+}
+
+/** Whether the server definitely declined. After any other error, the request may have taken effect. */
+export function isRefusal(error: unknown): error is ApiError {
+  return isApiError(error) && error.status >= 400 && error.status < 500;
+}
+
+const REFUSALS = {
+  unreachable: [0, "The server could not be reached. Check the connection and try again."],
+  too_slow: [0, "The server took too long to answer. Try again."],
+  server_error: [500, "Something went wrong on the server. Try again."],
+
+  invalid_json: [400, "The request body is not valid JSON."],
+  invalid_cursor: [400, "The cursor is not one that this list gave out."],
+  invalid_code: [400, "That code is wrong or has expired."],
+  session_ended: [401, "Your session has ended. Sign in again."],
+  account_disabled: [403, "Account disabled, contact supervisor."],
+  officials_only: [403, "Only an official can do this."],
+  own_reports_only: [403, "Collectors can see only their own collections."],
+  id_reused: [409, "That id already belongs to a different request."],
+  too_many_attempts: [429, "Too many attempts. Wait a few minutes and try again."],
+
+  email_taken: [409, "Another user already has that email."],
+  stream_code_taken: [409, "Another revenue stream already has that code."],
+  zone_name_taken: [409, "Another zone already has that name."],
+  last_official: [409, "The county needs at least one active official."],
+
+  stream_inactive: [409, "That revenue stream is no longer in use."],
+  rate_not_current: [409, "That rate is not one that this stream has had in the last 7 days."],
+  bill_cancelled: [409, "This bill is cancelled."],
+  bill_paid: [409, "This bill is already paid."],
+  bill_has_payment: [409, "A bill with a successful payment cannot be cancelled."],
+  penalty_not_proposed: [409, "That late penalty is not due on this bill."],
+  penalty_already_accepted: [409, "That late penalty is already on this bill."],
+  reminder_limit: [429, "A reminder was already sent today."],
+  nothing_to_remind: [409, "This payer has no unpaid bills."],
+
+  payment_in_progress: [409, "A prompt for this bill is still waiting for the payer."],
+  phone_busy: [409, "That phone is still answering another prompt."],
+  earlier_payment_unknown: [
+    409,
+    "An earlier prompt may have been paid. Another could charge the payer twice.",
+  ],
+  earlier_payment_succeeded: [409, "The earlier prompt was paid, so no new one was sent."],
+  prompt_limit: [429, "Too many unsuccessful prompts went to that phone. Wait 10 minutes."],
+  sms_limit: [429, "This receipt was already resent 3 times today."],
+  already_resolved: [409, "This item is already resolved."],
+} as const satisfies Record<string, readonly [status: number, message: string]>;
+
+export type RefusalCode = keyof typeof REFUSALS;
+
+export function refuse(code: RefusalCode): ApiError {
+  const [status, message] = REFUSALS[code];
+  return new ApiError(status, code, message);
+}
+
+/** Also the answer for a record outside the caller's zones, so that its existence does not leak. */
+export function notFound(what: string): ApiError {
+  return new ApiError(404, "not_found", `${what} not found.`);
+}
+
+export function invalidInput(field: string | undefined, message: string): ApiError {
+  return new ApiError(400, "invalid_input", message, field);
+}
+
+export function tooLarge(limit: string): ApiError {
+  return new ApiError(413, "too_large", `The request body is over the limit of ${limit}.`);
+}
