@@ -21,7 +21,7 @@ export interface Endpoint {
 }
 
 /** For the inputs whose schema has no sentence of its own. */
-const describeIssue: z.core.$ZodErrorMap = (issue) => {
+export const describeIssue: z.core.$ZodErrorMap = (issue) => {
   const field = issue.path?.join(".") || "The request";
   if (issue.input === undefined) return `${field} is required.`;
   if (issue.code === "invalid_value") return `${field} must be one of: ${issue.values.join(", ")}.`;

@@ -1,0 +1,68 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View, type StyleProp, type ViewStyle } from "react-native";
+
+import { Icon, type IconName } from "../Icon";
+import { Text } from "../Text";
+import { Touchable } from "../Touchable";
+import { useStyles } from "./style";
+
+export type FieldFrameProps = { label: string; error?: string; hint?: string; style?: StyleProp<ViewStyle> };
+
+/** The label above a control, and its error or hint below. */
+export function FieldFrame({
+  label,
+  error,
+  hint,
+  style,
+  children,
+}: FieldFrameProps & { children: ReactNode }): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={[styles.frame, style]}>
+      <Text variant="label" tone="neutral">
+        {label}
+      </Text>
+      {children}
+      {error ? (
+        <Text key="error" variant="small" tone="bad" role="alert" aria-live="polite" style={styles.note}>
+          {error}
+        </Text>
+      ) : hint ? (
+        <Text variant="small" tone="neutral" style={styles.note}>
+          {hint}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
+type Props = FieldFrameProps & {
+  shown: string;
+  placeholder?: string;
+  icon: IconName;
+  disabled?: boolean;
+  onPress: () => void;
+};
+
+/** Looks like a field, and opens a picker. */
+export function FieldButton({ shown, placeholder, icon, disabled, onPress, ...frame }: Props): ReactNode {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const value = shown || (placeholder ?? t("common.choose"));
+  return (
+    <FieldFrame {...frame}>
+      <Touchable
+        aria-label={t("common.labelled", { label: frame.label, value })}
+        disabled={disabled}
+        onPress={onPress}
+        style={[styles.line, Boolean(frame.error) && styles.invalid]}
+      >
+        <Text variant="heading" tone={shown && !disabled ? undefined : "neutral"} style={styles.value}>
+          {value}
+        </Text>
+        {!disabled && <Icon name={icon} tone="neutral" />}
+      </Touchable>
+    </FieldFrame>
+  );
+}

@@ -1,0 +1,16 @@
+import Ionicons from "@expo/vector-icons/Ionicons";
+import type { ReactNode } from "react";
+
+import { useTheme, type Tone } from "@/lib/theme";
+
+export type IconName = keyof typeof Ionicons.glyphMap;
+
+type Props = { name: IconName; size?: number; tone?: Tone; color?: string };
+
+/** Always decoration: the control or text beside it carries the meaning. */
+export function Icon({ name, size = 20, tone, color }: Props): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <Ionicons aria-hidden name={name} size={size} color={color ?? (tone ? colors.ink[tone] : colors.text)} />
+  );
+}

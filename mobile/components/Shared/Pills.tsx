@@ -1,0 +1,159 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { ScrollView, View } from "react-native";
+
+import { makeStyles, radius, size, space, useTheme, type Tone } from "@/lib/theme";
+import type { Option } from "./Field/PickerField";
+import { Icon, type IconName } from "./Icon";
+import { Text } from "./Text";
+import { Touchable } from "./Touchable";
+
+type SwitchProps<Value extends string> = {
+  /** Names the group for screen readers. */
+  label: string;
+  options: readonly Option<Value>[];
+  value: Value | undefined;
+  onChange: (value: Value) => void;
+};
+
+/** One choice among a few. It scrolls sideways when they do not fit. */
+export function PillSwitch<Value extends string>({
+  label,
+  options,
+  value,
+  onChange,
+}: SwitchProps<Value>): ReactNode {
+  const styles = useStyles();
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.switch}>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.segments}
+      >
+        {options.map((option) => {
+          const chosen = option.value === value;
+          return (
+            <Touchable
+              key={option.value}
+              role="radio"
+              aria-checked={chosen}
+              onPress={() => onChange(option.value)}
+              style={styles.segment}
+            >
+              <View style={[styles.segmentFace, chosen && styles.chosen]}>
+                <Text tone="neutral" style={[styles.medium, chosen && styles.chosenLabel]}>
+                  {option.label}
+                </Text>
+              </View>
+            </Touchable>
+          );
+        })}
+      </ScrollView>
+    </View>
+  );
+}
+
+type ChipProps = { label: string; icon?: IconName } & (
+  { onRemove: () => void; onPress?: never } | { onPress: () => void; onRemove?: never }
+);
+
+/** With `onRemove`, an active filter that a tap takes off. With `onPress`, a suggestion. */
+export function Chip({ label, icon, onRemove, onPress }: ChipProps): ReactNode {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const tone = onRemove ? "accent" : undefined;
+  return (
+    <Touchable
+      aria-label={onRemove ? t("common.remove", { name: label }) : label}
+      onPress={onRemove ?? onPress}
+      style={styles.chipTarget}
+    >
+      <View style={[styles.chip, onRemove && styles.activeChip]}>
+        {icon && <Icon name={icon} size={16} tone={tone} />}
+        <Text variant="small" tone={tone} numberOfLines={1} style={styles.medium}>
+          {label}
+        </Text>
+        {onRemove && <Icon name="close" size={16} tone="accent" />}
+      </View>
+    </Touchable>
+  );
+}
+
+export function StatusPill({
+  label,
+  tone = "neutral",
+  icon,
+}: {
+  label: string;
+  tone?: Tone;
+  icon?: IconName;
+}): ReactNode {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  // The outer row stops the pill from stretching in a column, while its parent still aligns it.
+  return (
+    <View style={styles.hug}>
+      <View style={[styles.status, { backgroundColor: colors.tint[tone] }]}>
+        {icon && <Icon name={icon} size={14} tone={tone} />}
+        <Text variant="caption" tone={tone} style={styles.medium}>
+          {label}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  switch: {
+    borderRadius: radius.pill,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+    overflow: "hidden",
+  },
+  segments: { flexGrow: 1, paddingHorizontal: space.xs },
+  segment: {
+    flexGrow: 1,
+    minWidth: size.touch,
+    minHeight: size.touch,
+    paddingVertical: space.xs,
+    borderRadius: radius.pill,
+    outlineOffset: -2,
+  },
+  segmentFace: {
+    flexGrow: 1,
+    alignItems: "center",
+    justifyContent: "center",
+    paddingHorizontal: space.gap,
+    borderRadius: radius.pill,
+  },
+  chosen: { backgroundColor: colors.accent },
+  chosenLabel: { color: colors.onAccent },
+  medium: { flexShrink: 1, fontWeight: "500" },
+  chipTarget: { minHeight: size.touch, maxWidth: "100%", flexDirection: "row", alignItems: "center" },
+  chip: {
+    minHeight: 36,
+    flexShrink: 1,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 6,
+    paddingHorizontal: space.gap,
+    borderRadius: radius.pill,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.raised,
+  },
+  activeChip: { backgroundColor: colors.tint.accent },
+  hug: { flexDirection: "row" },
+  status: {
+    flexShrink: 1,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: space.xs,
+    paddingHorizontal: 10,
+    paddingVertical: space.xs,
+    borderRadius: radius.pill,
+  },
+}));

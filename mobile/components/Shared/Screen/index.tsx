@@ -1,0 +1,102 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactNode, Ref } from "react";
+import {
+  KeyboardAvoidingView,
+  RefreshControl,
+  ScrollView,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { usePullToRefresh } from "@/lib/hooks/usePullToRefresh";
+import { radius, space, useTheme } from "@/lib/theme";
+import { ButtonRow } from "../Button";
+import { CornerCircle } from "../Layout";
+import { Header } from "./Header";
+import { useStyles } from "./style";
+
+type Props = {
+  /** Without a title there is no header. */
+  title?: string;
+  subtitle?: string;
+  /** Round buttons at the header's right: one, or an array. */
+  actions?: ReactNode;
+  onBack?: () => void;
+  /** Buttons that stay at the foot, above the keyboard. Give each a `grow`. */
+  footer?: ReactNode;
+  onRefresh?: () => Promise<unknown>;
+  /** False when the content scrolls by itself, as a `PagedList` does. */
+  scroll?: boolean;
+  /** Uses a desktop's width instead of one column. */
+  wide?: boolean;
+  circle?: boolean;
+  contentStyle?: StyleProp<ViewStyle>;
+  scrollRef?: Ref<ScrollView>;
+  children?: ReactNode;
+};
+
+export function Screen(props: Props): ReactNode {
+  const {
+    title,
+    subtitle,
+    actions,
+    onBack,
+    footer,
+    onRefresh,
+    scroll = true,
+    wide,
+    contentStyle,
+    children,
+  } = props;
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const pull = usePullToRefresh(onRefresh);
+  const inTabs = useNavigation().getState()?.type === "tab";
+  const column = [styles.column, wide && styles.wide];
+  const edges = {
+    paddingTop: title ? 0 : insets.top,
+    paddingBottom: inTabs ? 0 : insets.bottom,
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+  };
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+      {props.circle && <CornerCircle />}
+      <View role="main" style={[styles.fill, edges]}>
+        {title ? <Header {...{ title, subtitle, actions, wide, inTabs, onBack }} /> : null}
+        {scroll ? (
+          <View style={[styles.fill, title ? styles.underHeader : undefined]}>
+            <ScrollView
+              ref={props.scrollRef}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={[
+                column,
+                styles.content,
+                title ? styles.belowHeader : undefined,
+                contentStyle,
+              ]}
+              refreshControl={
+                pull && (
+                  <RefreshControl {...pull} tintColor={colors.ink.accent} progressViewOffset={radius.card} />
+                )
+              }
+            >
+              {children}
+            </ScrollView>
+          </View>
+        ) : (
+          <View style={[column, styles.fixedContent, contentStyle]}>{children}</View>
+        )}
+        {footer ? (
+          <View style={[column, styles.footer, { paddingBottom: insets.bottom ? space.sm : space.gutter }]}>
+            <ButtonRow>{footer}</ButtonRow>
+          </View>
+        ) : null}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}

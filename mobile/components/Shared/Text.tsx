@@ -1,0 +1,28 @@
+import type { ReactNode } from "react";
+import { Text as NativeText, type TextProps } from "react-native";
+
+import { MAX_TEXT_SCALE, typeScale, useTheme, type TextVariant, type Tone } from "@/lib/theme";
+
+type Props = TextProps & {
+  variant?: TextVariant;
+  /** `neutral` is secondary text; with no tone it is the main text colour. */
+  tone?: Tone;
+  centered?: boolean;
+};
+
+export function Text({ variant = "body", tone, centered, style, ...rest }: Props): ReactNode {
+  const { colors } = useTheme();
+  const color = tone ? colors.ink[tone] : colors.text;
+  return (
+    <NativeText
+      maxFontSizeMultiplier={MAX_TEXT_SCALE}
+      style={[typeScale[variant], { color }, centered && { textAlign: "center" }, style]}
+      {...rest}
+    />
+  );
+}
+
+/** The title of a card, sheet or section. Only the screen's header outranks it. */
+export function Heading(props: Props): ReactNode {
+  return <Text variant="heading" role="heading" aria-level={2} {...props} />;
+}

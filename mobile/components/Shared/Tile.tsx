@@ -1,0 +1,75 @@
+import type { ReactNode } from "react";
+import { useWindowDimensions, View } from "react-native";
+
+import { makeStyles, radius, space, useTheme, type Tone } from "@/lib/theme";
+import { Icon, type IconName } from "./Icon";
+import { Row } from "./Layout";
+import { Text } from "./Text";
+import { Touchable } from "./Touchable";
+
+/** Two fit side by side on a 360-wide phone, also inside a card. */
+const TILE_WIDTH = 136;
+
+type Props = {
+  label: string;
+  value: string;
+  caption?: string;
+  icon?: IconName;
+  /** Tints the tile. Without it the tile is a plain raised surface. */
+  tone?: Tone;
+  onPress?: () => void;
+  accessibilityLabel?: string;
+  testID?: string;
+};
+
+export function Tile({ label, value, caption, icon, tone, ...press }: Props): ReactNode {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
+  return (
+    <Touchable
+      style={[
+        styles.tile,
+        { flexBasis: TILE_WIDTH * fontScale },
+        tone && { backgroundColor: colors.tint[tone] },
+      ]}
+      {...press}
+    >
+      <Row gap={6}>
+        {icon && <Icon name={icon} size={16} tone={tone ?? "neutral"} />}
+        <Text variant="small" tone={tone ?? "neutral"} style={styles.label}>
+          {label}
+        </Text>
+        {press.onPress && <Icon name="chevron-forward" size={14} tone="neutral" />}
+      </Row>
+      <Text variant={value.length > 13 ? "amount" : "figure"} style={styles.value}>
+        {value}
+      </Text>
+      {caption ? (
+        <Text variant="caption" tone="neutral">
+          {caption}
+        </Text>
+      ) : null}
+    </Touchable>
+  );
+}
+
+export function TileGrid({ children }: { children: ReactNode }): ReactNode {
+  return <View style={useStyles().grid}>{children}</View>;
+}
+
+const useStyles = makeStyles((colors) => ({
+  grid: { flexDirection: "row", flexWrap: "wrap", gap: space.gap },
+  tile: {
+    flexGrow: 1,
+    flexShrink: 1,
+    gap: space.xs,
+    padding: 14,
+    borderRadius: radius.tile,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.raised,
+  },
+  label: { flex: 1, fontWeight: "500" },
+  value: { lineHeight: 24 },
+}));

@@ -1,0 +1,126 @@
+import { refuse } from "@county-revenue/core";
+import { NavigationContainer } from "@react-navigation/native";
+import { QueryClientProvider } from "@tanstack/react-query";
+import { act, fireEvent, render, screen } from "@testing-library/react-native";
+import { useState } from "react";
+import { z } from "zod";
+
+import { useForm } from "@/lib/hooks/useForm";
+import { useLeaveGuard } from "@/lib/hooks/useLeaveGuard";
+import { usePagedQuery } from "@/lib/hooks/usePagedQuery";
+import { createQueryClient } from "@/lib/queries";
+import { Stack, stackOptions } from "@/navigation/stack";
+import { press, type } from "@/test/renderApp";
+import { Button, ConfirmProvider, DateField, Field, Notice, PagedList, PickerField, Screen, Text } from ".";
+
+function renderPushed(Subject) {
+  render(
+    <QueryClientProvider client={createQueryClient()}>
+      <ConfirmProvider>
+        <NavigationContainer initialState={{ routes: [{ name: "Tabs" }, { name: "NewBill" }] }}>
+          <Stack.Navigator screenOptions={stackOptions}>
+            <Stack.Screen name="Tabs">{() => null}</Stack.Screen>
+            <Stack.Screen name="NewBill" component={Subject} />
+          </Stack.Navigator>
+        </NavigationContainer>
+      </ConfirmProvider>
+    </QueryClientProvider>,
+  );
+}
+
+function renderForm(save) {
+  renderPushed(function NoteForm({ navigation }) {
+    const form = useForm({
+      initial: { note: "" },
+      schema: z.object({ note: z.string().min(1, "Note is required.") }),
+      onSubmit: async (input) => {
+        await save(input);
+        allowLeaving();
+        navigation.goBack();
+      },
+    });
+    const allowLeaving = useLeaveGuard(form.dirty);
+    return (
+      <Screen title="Note" footer={<Button label="Save" onPress={form.submit} />}>
+        <Field label="Note" {...form.text("note")} />
+        <Notice tone="bad" message={form.error} />
+      </Screen>
+    );
+  });
+}
+
+describe("a form", () => {
+  it("saves once on a double tap, then leaves without a question", async () => {
+    const save = jest.fn();
+    renderForm(save);
+    await type("Note", "Stall 14");
+    const button = screen.getByRole("button", { name: "Save" });
+    await act(async () => {
+      fireEvent.press(button);
+      fireEvent.press(button);
+    });
+    expect(save.mock.calls).toEqual([[{ note: "Stall 14" }]]);
+    expect(screen.queryByLabelText("Note")).toBeNull();
+    expect(screen.queryByText("Discard changes?")).toBeNull();
+  });
+
+  it("keeps its text through a failed save, and asks before losing it", async () => {
+    renderForm(() => Promise.reject(refuse("too_slow")));
+    await type("Note", "Stall 14");
+    await press("Save");
+    expect(screen.getByText(refuse("too_slow").message)).toBeOnTheScreen();
+
+    await press("Back");
+    await press("Keep editing");
+    expect(screen.getByLabelText("Note")).toHaveDisplayValue("Stall 14");
+    await press("Back");
+    await press("Discard");
+    expect(screen.queryByLabelText("Note")).toBeNull();
+  });
+});
+
+it("finds one of 40 options by typing", async () => {
+  const options = Array.from({ length: 40 }, (_, index) => ({ value: `z${index}`, label: `Ward ${index}` }));
+  renderPushed(function Zones() {
+    const [value, onChange] = useState(["z1"]);
+    return <PickerField multiple label="Zones" {...{ options, value, onChange }} />;
+  });
+  await press("Zones: Ward 1");
+  await type("Search", "ward 37");
+  expect(screen.getAllByRole("checkbox")).toHaveLength(1);
+  await press("Ward 37", "checkbox");
+  await press("Done");
+  expect(screen.getByRole("button", { name: "Zones: Ward 1, Ward 37" })).toBeOnTheScreen();
+});
+
+it("takes a picked date by the phone's calendar", async () => {
+  const onChange = jest.fn();
+  renderPushed(function Due() {
+    return <DateField label="Due" value="2027-01-06" onChange={onChange} />;
+  });
+  await press("Due: 6 Jan 2027");
+  fireEvent(screen.UNSAFE_getByType("DateTimePicker"), "valueChange", {}, new Date(2027, 1, 1, 0, 5));
+  expect(onChange.mock.calls).toEqual([["2027-02-01"]]);
+});
+
+it("shows why a list failed, and loads it on Retry", async () => {
+  const fetchPage = jest
+    .fn()
+    .mockRejectedValueOnce(refuse("too_slow"))
+    .mockResolvedValue({ items: ["Otieno"], nextCursor: null });
+  renderPushed(function Payers() {
+    const list = usePagedQuery<string>({ queryKey: ["listPayers"], fetchPage });
+    return (
+      <PagedList
+        list={list}
+        keyOf={String}
+        renderItem={(name) => <Text>{name}</Text>}
+        empty={<Text>None</Text>}
+      />
+    );
+  });
+  expect(await screen.findByText(refuse("too_slow").message)).toBeOnTheScreen();
+  expect(fetchPage).toHaveBeenCalledTimes(1);
+  await press("Retry");
+  expect(await screen.findByText("Otieno")).toBeOnTheScreen();
+});

@@ -1,0 +1,73 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { Image, View } from "react-native";
+
+import mark from "@/assets/splash.png";
+import { Button, ButtonRow, Field, Notice, Screen, StatusPill, Text } from "@/components/Shared";
+import { useSignInController } from "@/lib/hooks/useSignInController";
+import { useStyles } from "./style";
+
+export function SignInScreen(): ReactNode {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const { county, sentTo, notice, emailForm, codeForm, resending, resend, changeEmail } =
+    useSignInController();
+  const form = sentTo ? codeForm : emailForm;
+
+  return (
+    <Screen circle contentStyle={styles.column}>
+      <View style={styles.brand}>
+        <Image aria-hidden source={mark} style={styles.mark} />
+        <Text variant="hero" role="heading" centered maxFontSizeMultiplier={1.4}>
+          {t("common.appName")}
+        </Text>
+        <Text tone="neutral" centered>
+          {county?.name ?? t("signIn.tagline")}
+        </Text>
+        {county?.mode === "demo" && <StatusPill tone="warning" label={t("common.demoNotice")} />}
+      </View>
+
+      {notice && <Notice {...notice} />}
+
+      {sentTo ? (
+        <Field
+          key="code"
+          large
+          autoFocus
+          label={t("signIn.code")}
+          hint={t("signIn.codeSent", { email: sentTo })}
+          inputMode="numeric"
+          autoComplete="one-time-code"
+          onSubmitEditing={() => void form.submit()}
+          {...codeForm.text("code")}
+        />
+      ) : (
+        <Field
+          key="email"
+          label={t("signIn.email")}
+          hint={t("signIn.emailHint")}
+          inputMode="email"
+          autoComplete="email"
+          autoCapitalize="none"
+          enterKeyHint="send"
+          onSubmitEditing={() => void form.submit()}
+          {...emailForm.text("email")}
+        />
+      )}
+
+      <Button
+        label={t(sentTo ? "signIn.submit" : "signIn.sendCode")}
+        loading={form.submitting}
+        onPress={form.submit}
+        style={styles.submit}
+      />
+
+      {sentTo ? (
+        <ButtonRow>
+          <Button grow={1} variant="link" label={t("signIn.changeEmail")} onPress={changeEmail} />
+          <Button grow={1} variant="link" label={t("signIn.resend")} loading={resending} onPress={resend} />
+        </ButtonRow>
+      ) : null}
+    </Screen>
+  );
+}

@@ -1,0 +1,99 @@
+import {
+  createApi,
+  isApiError,
+  SECOND_MS,
+  type Api,
+  type CallOptions,
+  type County,
+} from "@county-revenue/core";
+
+import type { Dependencies } from "./dependencies";
+import { watchNetwork } from "./device/connectivity";
+import { createObservable, type Observable } from "./observable";
+import { createServerClock, type ServerClock } from "./serverClock";
+
+const FIRST_PROBE_MS = SECOND_MS;
+const PROBE_EVERY_MS = 5 * SECOND_MS;
+
+export type Connection = {
+  online: Observable<boolean>;
+  /** As the server last described itself, which it does before sign-in too. */
+  county: Observable<County | undefined>;
+  clock: ServerClock;
+  /** A client bound to one token, so that work begun by one user can never go out as the next. */
+  apiFor: (token: string | null, onError?: (error: unknown) => void) => Api;
+  /** Returns the way to stop. */
+  start: () => () => void;
+};
+
+/** Watches every call to learn whether the server can be reached, and probes while it cannot. */
+export function createConnection({ connect, clock: phoneClock }: Dependencies): Connection {
+  const online = createObservable(true);
+  const county = createObservable<County | undefined>(undefined);
+  const clock = createServerClock(phoneClock);
+  let running = false;
+  let nextProbe: ReturnType<typeof setTimeout> | undefined;
+
+  function probeIn(delay: number): void {
+    if (running) nextProbe ??= setTimeout(() => void probe(), delay);
+  }
+
+  async function probe(): Promise<void> {
+    clearTimeout(nextProbe);
+    nextProbe = undefined;
+    try {
+      const api = connect({ getToken: () => null, onServerTime: clock.observe });
+      county.set((await api.getHealth({}, { background: true })).county);
+      online.set(true);
+    } catch {
+      online.set(false);
+      probeIn(PROBE_EVERY_MS);
+    }
+  }
+
+  function noteFailure(error: unknown): void {
+    if (!isApiError(error)) return;
+    if (error.status !== 0) return online.set(true);
+    // One slow call may be only a heavy report, so there the probe decides.
+    if (error.code === "unreachable") online.set(false);
+    probeIn(FIRST_PROBE_MS);
+  }
+
+  return {
+    online,
+    county,
+    clock,
+    apiFor(token, onError) {
+      const api = connect({ getToken: () => token, onServerTime: clock.observe });
+      return createApi(async (name, input, options) => {
+        try {
+          const answer = await (api[name] as (input: object, options: CallOptions) => Promise<unknown>)(
+            input,
+            options,
+          );
+          online.set(true);
+          return answer;
+        } catch (error) {
+          noteFailure(error);
+          onError?.(error);
+          throw error;
+        }
+      });
+    },
+    start() {
+      running = true;
+      const unwatch = watchNetwork((connected) => {
+        if (connected) return void probe();
+        // Still probed: a laptop with no network reaches the demo on its own loopback.
+        online.set(false);
+        probeIn(FIRST_PROBE_MS);
+      });
+      return () => {
+        running = false;
+        clearTimeout(nextProbe);
+        nextProbe = undefined;
+        unwatch();
+      };
+    },
+  };
+}

@@ -1,0 +1,9 @@
+import * as SecureStore from "expo-secure-store";
+
+const options = { keychainAccessible: SecureStore.WHEN_UNLOCKED_THIS_DEVICE_ONLY };
+
+export const secureStore = {
+  read: (key: string): Promise<string | null> => SecureStore.getItemAsync(key, options),
+  write: (key: string, value: string): Promise<void> => SecureStore.setItemAsync(key, value, options),
+  remove: (key: string): Promise<void> => SecureStore.deleteItemAsync(key, options),
+};

@@ -1,0 +1,51 @@
+import type { Page } from "@county-revenue/core";
+import { keepPreviousData, useInfiniteQuery, type QueryKey } from "@tanstack/react-query";
+import { useMemo } from "react";
+
+/** What a `PagedList` draws. Only `items` is needed for a list that is already in memory. */
+export type Paged<Item> = {
+  items: readonly Item[];
+  isLoading?: boolean;
+  isLoadingMore?: boolean;
+  error?: unknown;
+  loadMore?: () => void;
+  refresh?: () => Promise<unknown>;
+  retry?: () => unknown;
+};
+
+type Options<Item> = {
+  queryKey: QueryKey;
+  fetchPage: (cursor: string | undefined) => Promise<Page<Item>>;
+  enabled?: boolean;
+  /** Leaves the last rows on screen while those of a new key load, as a search wants. */
+  keepPrevious?: boolean;
+};
+
+export function usePagedQuery<Item>({
+  queryKey,
+  fetchPage,
+  enabled,
+  keepPrevious,
+}: Options<Item>): Required<Paged<Item>> {
+  const query = useInfiniteQuery({
+    queryKey: [...queryKey, "pages"],
+    enabled,
+    queryFn: ({ pageParam }) => fetchPage(pageParam),
+    initialPageParam: undefined as string | undefined,
+    getNextPageParam: (page) => page.nextCursor,
+    placeholderData: keepPrevious ? keepPreviousData : undefined,
+  });
+  const items = useMemo(() => query.data?.pages.flatMap((page) => page.items) ?? [], [query.data]);
+
+  return {
+    items,
+    isLoading: query.isLoading,
+    isLoadingMore: query.isFetchingNextPage,
+    error: query.isFetching ? null : query.error,
+    loadMore: () => {
+      if (query.hasNextPage && !query.isFetchingNextPage && !query.isError) void query.fetchNextPage();
+    },
+    refresh: () => query.refetch(),
+    retry: () => (query.isFetchNextPageError ? query.fetchNextPage() : query.refetch()),
+  };
+}

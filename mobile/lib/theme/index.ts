@@ -1,0 +1,4 @@
+export { useTheme } from "@/context/ThemeContext";
+export * from "./makeStyles";
+export * from "./palettes";
+export * from "./tokens";

@@ -1,0 +1,53 @@
+import { DarkTheme, DefaultTheme, NavigationContainer } from "@react-navigation/native";
+import { useMemo, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { ChromeContext, ConfirmProvider, ToastProvider } from "@/components/Shared";
+import { SignInScreen } from "@/components/SignInScreen";
+import { QueryProvider } from "@/context/QueryProvider";
+import { useCounty, useOnline, useSessionState } from "@/context/SessionContext";
+import { useTheme } from "@/lib/theme";
+import { navigationRef } from "./navigationRef";
+import { SignedInStack } from "./SignedInStack";
+import { Stack, stackOptions } from "./stack";
+
+export function RootNavigator(): ReactNode {
+  const { t } = useTranslation();
+  const { name, colors } = useTheme();
+  const state = useSessionState();
+  const user = state.status === "signedIn" ? state.session.user : undefined;
+  const offline = !useOnline();
+  const demo = useCounty()?.mode === "demo";
+  const chrome = useMemo(() => ({ offline, demo, userName: user?.name }), [offline, demo, user?.name]);
+  const theme = useMemo(() => {
+    const base = name === "dark" ? DarkTheme : DefaultTheme;
+    return { ...base, colors: { ...base.colors, background: colors.ground, primary: colors.accent } };
+  }, [name, colors]);
+
+  if (state.status === "restoring") return null;
+
+  // The key drops one user's cache, toasts, dialogs and screens before the next sees anything.
+  return (
+    <QueryProvider key={user?.id ?? "signedOut"}>
+      <ChromeContext value={chrome}>
+        <ToastProvider>
+          <ConfirmProvider>
+            <NavigationContainer
+              ref={navigationRef}
+              theme={theme}
+              documentTitle={{ formatter: () => t("common.appName") }}
+            >
+              {user ? (
+                <SignedInStack />
+              ) : (
+                <Stack.Navigator screenOptions={stackOptions}>
+                  <Stack.Screen name="SignIn" component={SignInScreen} />
+                </Stack.Navigator>
+              )}
+            </NavigationContainer>
+          </ConfirmProvider>
+        </ToastProvider>
+      </ChromeContext>
+    </QueryProvider>
+  );
+}

@@ -1,0 +1,88 @@
+import { createBottomTabNavigator, type BottomTabBarProps } from "@react-navigation/bottom-tabs";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { AdminScreen } from "@/components/AdminScreen";
+import { HomeScreen } from "@/components/HomeScreen";
+import { ProfileScreen } from "@/components/ProfileScreen";
+import { ReportsScreen } from "@/components/ReportsScreen";
+import { Icon, Text, Touchable, type IconName } from "@/components/Shared";
+import { useSession } from "@/context/SessionContext";
+import { makeStyles, radius, size, space, useTheme } from "@/lib/theme";
+import type { TabParams } from "./routes";
+
+const Tab = createBottomTabNavigator<TabParams>();
+
+const ICONS: Record<keyof TabParams, IconName> = {
+  Home: "home-outline",
+  Reports: "stats-chart-outline",
+  Admin: "options-outline",
+  Profile: "person-outline",
+};
+
+function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  return (
+    <View role="navigation" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+      <View role="tablist" style={styles.tabs}>
+        {state.routes.map((route, index) => {
+          const name = route.name as keyof TabParams;
+          const active = index === state.index;
+          return (
+            <Touchable
+              key={route.key}
+              role="tab"
+              aria-label={t(`common.tabs.${name}`)}
+              aria-selected={active}
+              onPress={() => navigation.navigate(name)}
+              style={styles.tab}
+            >
+              <View style={[styles.disc, active && styles.activeDisc]}>
+                <Icon name={ICONS[name]} color={active ? colors.onAccent : colors.secondary} />
+              </View>
+              <Text variant="caption" tone={active ? undefined : "neutral"} numberOfLines={1}>
+                {t(`common.tabs.${name}`)}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </View>
+    </View>
+  );
+}
+
+export function Tabs(): ReactNode {
+  const { isOfficial } = useSession();
+  return (
+    <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
+      <Tab.Screen name="Home" component={HomeScreen} />
+      <Tab.Screen name="Reports" component={ReportsScreen} />
+      {isOfficial && <Tab.Screen name="Admin" component={AdminScreen} />}
+      <Tab.Screen name="Profile" component={ProfileScreen} />
+    </Tab.Navigator>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  bar: { borderTopWidth: 1, borderTopColor: colors.border, backgroundColor: colors.card },
+  tabs: {
+    width: "100%",
+    maxWidth: size.column,
+    alignSelf: "center",
+    flexDirection: "row",
+    paddingHorizontal: space.sm,
+  },
+  tab: { flex: 1, alignItems: "center", gap: 2, paddingVertical: 6 },
+  disc: {
+    width: 36,
+    height: 36,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: radius.pill,
+    overflow: "hidden",
+  },
+  activeDisc: { backgroundColor: colors.accent },
+}));

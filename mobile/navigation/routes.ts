@@ -1,0 +1,46 @@
+import type { BillStatus, Input, Payer } from "@county-revenue/core";
+import type { NavigatorScreenParams } from "@react-navigation/native";
+import type { NativeStackNavigationProp, NativeStackScreenProps } from "@react-navigation/native-stack";
+
+export type TabParams = { Home: undefined; Reports: undefined; Admin: undefined; Profile: undefined };
+
+export type StackParams = {
+  SignIn: undefined;
+  Tabs: NavigatorScreenParams<TabParams> | undefined;
+
+  SearchPayer: undefined;
+  PayerForm:
+    | { payerId?: string; prefill?: Partial<Pick<Payer, "name" | "phone" | "idNumber">>; then?: "newBill" }
+    | undefined;
+  PayerDetail: { payerId: string };
+  NewBill: { payerId?: string } | undefined;
+  BillDetail: { billId: string };
+  BillList: { status?: BillStatus } | undefined;
+  AddPenalty: { billId: string };
+
+  CollectPayment: { billId: string; phone?: string; paymentId?: string };
+  QuickPay: undefined;
+  VerifyPayment: { billNumber?: string; code?: string } | undefined;
+  Receipt: { receiptId: string };
+  ReceiptList: { title?: string; query: Input<"listReceipts"> };
+  PaymentList: undefined;
+  ReviewList: undefined;
+  StatementImport: undefined;
+
+  Streams: undefined;
+  PenaltyRules: undefined;
+  Zones: undefined;
+  Users: undefined;
+  AuditLog: undefined;
+};
+
+export type ScreenProps<Name extends keyof StackParams> = NativeStackScreenProps<StackParams, Name>;
+export type AppNavigation = NativeStackNavigationProp<StackParams>;
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace -- how React Navigation learns the routes
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- it only merges them in
+    interface RootParamList extends StackParams {}
+  }
+}

@@ -1,0 +1,48 @@
+import "react-native-gesture-handler/jestSetup";
+
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { timeoutManager } from "@tanstack/react-query";
+import { configure } from "@testing-library/react-native";
+
+import "@/lib/i18n";
+import { keychain, network } from "./device";
+
+jest.mock("@react-native-async-storage/async-storage", () =>
+  jest.requireActual("@react-native-async-storage/async-storage/jest/async-storage-mock"),
+);
+jest.mock(
+  "react-native-safe-area-context",
+  () => jest.requireActual("react-native-safe-area-context/jest/mock").default,
+);
+jest.mock("@react-native-community/netinfo", () => jest.requireActual("./device").netInfo);
+jest.mock("@react-native-community/datetimepicker", () => "DateTimePicker");
+jest.mock("expo-secure-store", () => jest.requireActual("./device").secureStore);
+jest.mock("expo-crypto", () => ({ randomUUID: () => jest.requireActual("node:crypto").randomUUID() }));
+jest.mock("expo-font", () => ({ ...jest.requireActual("expo-font"), isLoaded: () => true }));
+
+// With nothing to measure, FlashList would render every row.
+jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
+  const box = (height: number) => () => ({ x: 0, y: 0, width: 390, height });
+  return {
+    ...jest.requireActual("@shopify/flash-list/dist/recyclerview/utils/measureLayout"),
+    measureParentSize: box(844),
+    measureFirstChildLayout: box(844),
+    measureItemLayout: box(72),
+  };
+});
+
+// React Query's five-minute cache timers would keep Jest from exiting.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delay) => setTimeout(callback, delay).unref(),
+  clearTimeout: (timer) => clearTimeout(timer),
+  setInterval: (callback, delay) => setInterval(callback, delay).unref(),
+  clearInterval: (timer) => clearInterval(timer),
+});
+
+configure({ asyncUtilTimeout: 15_000 });
+
+beforeEach(async () => {
+  keychain.clear();
+  network.setConnected(true);
+  await AsyncStorage.clear();
+});
