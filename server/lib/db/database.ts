@@ -1,0 +1,38 @@
+import type { SQL } from "drizzle-orm";
+import type { PgDatabase, PgQueryResultHKT } from "drizzle-orm/pg-core";
+
+/** A connection pool or an open transaction, on PostgreSQL or on the embedded database. */
+export type Db = PgDatabase<PgQueryResultHKT>;
+
+export interface Database {
+  db: Db;
+  /** For reports and exports. On PostgreSQL it is a pool of its own, so that they never hold up a payment. */
+  reportDb: Db;
+  /** Calls back with each NOTIFY payload on the channel. A notification can be missed, so also poll. */
+  listen(channel: string, onPayload: (payload: string) => void): Promise<void>;
+  close(): Promise<void>;
+}
+
+export const BIGINT_TYPE_ID = 20;
+
+/** Runs hand-written SQL. `bigint` arrives as a number, so cast sums to it. */
+export async function queryRows<Row>(db: Db, query: SQL): Promise<Row[]> {
+  const result = (await db.execute(query)) as { rows: Row[] };
+  return result.rows;
+}
+
+/** For a statement that always returns a row. */
+export function onlyRow<Row>([row]: Row[]): Row {
+  if (row === undefined) throw new Error("The statement returned no row");
+  return row;
+}
+
+/** Builds a hot query once for each pool, since building it costs more than running it. */
+export function preparedOnce<Statement>(prepare: (db: Db) => Statement): (db: Db) => Statement {
+  const statements = new WeakMap<Db, Statement>();
+  return (db) => {
+    const statement = statements.get(db) ?? prepare(db);
+    statements.set(db, statement);
+    return statement;
+  };
+}

@@ -1,0 +1,89 @@
+import { SECOND_MS } from "@county-revenue/core";
+import { drizzle } from "drizzle-orm/node-postgres";
+import { migrate } from "drizzle-orm/node-postgres/migrator";
+import pg from "pg";
+import type { Logger } from "pino";
+import { BIGINT_TYPE_ID, type Database } from "./database";
+
+const POOL_SIZE = 12;
+const REPORT_POOL_SIZE = 6;
+const CONNECT_TIMEOUT_MS = 10 * SECOND_MS;
+const RELISTEN_DELAY_MS = SECOND_MS;
+
+pg.types.setTypeParser(BIGINT_TYPE_ID, Number);
+
+function openPool(url: string, max: number, log: Logger): pg.Pool {
+  const pool = new pg.Pool({ connectionString: url, max, connectionTimeoutMillis: CONNECT_TIMEOUT_MS });
+  // Unheard, an error on an idle or borrowed connection would end the process when the database restarts.
+  pool.on("error", (err) => log.warn({ err }, "database connection lost"));
+  pool.on("connect", (client) => client.on("error", () => undefined));
+  return pool;
+}
+
+/** Under a lock, so that of several processes starting together one migrates and the rest wait. */
+async function migrateOnce(pool: pg.Pool, migrationsFolder: string): Promise<void> {
+  const client = await pool.connect();
+  try {
+    await client.query("select pg_advisory_lock(hashtextextended('migrations', 0))");
+    await migrate(drizzle(client), { migrationsFolder });
+  } finally {
+    // Closing the connection releases the lock.
+    client.release(true);
+  }
+}
+
+/** Holds one connection for LISTEN, and opens another whenever it drops. */
+function createListener(url: string, log: Logger): Pick<Database, "listen" | "close"> {
+  const handlers: { channel: string; onPayload: (payload: string) => void }[] = [];
+  let connection: Promise<pg.Client | null> | undefined;
+  let closed = false;
+
+  function reconnect(): void {
+    connection = connect();
+  }
+
+  async function connect(): Promise<pg.Client | null> {
+    if (closed) return null;
+    const client = new pg.Client({ connectionString: url, keepAlive: true });
+    client.on("error", (err) => log.warn({ err }, "database listener lost"));
+    client.on("end", () => setTimeout(reconnect, RELISTEN_DELAY_MS).unref());
+    client.on("notification", ({ channel, payload = "" }) => {
+      for (const handler of handlers) if (handler.channel === channel) handler.onPayload(payload);
+    });
+    try {
+      await client.connect();
+      for (const { channel } of handlers) await client.query(`listen ${pg.escapeIdentifier(channel)}`);
+      return client;
+    } catch {
+      void client.end();
+      return null;
+    }
+  }
+
+  return {
+    async listen(channel, onPayload) {
+      const client = await (connection ??= connect());
+      handlers.push({ channel, onPayload });
+      await client?.query(`listen ${pg.escapeIdentifier(channel)}`);
+    },
+    async close() {
+      closed = true;
+      await (await connection)?.end();
+    },
+  };
+}
+
+export async function openPostgres(url: string, migrationsFolder: string, log: Logger): Promise<Database> {
+  const pool = openPool(url, POOL_SIZE, log);
+  await migrateOnce(pool, migrationsFolder);
+  const reportPool = openPool(url, REPORT_POOL_SIZE, log);
+  const listener = createListener(url, log);
+  return {
+    db: drizzle(pool, { casing: "snake_case" }),
+    reportDb: drizzle(reportPool, { casing: "snake_case" }),
+    listen: listener.listen,
+    async close() {
+      await Promise.all([listener.close(), pool.end(), reportPool.end()]);
+    },
+  };
+}

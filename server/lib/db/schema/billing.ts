@@ -1,0 +1,153 @@
+import { PENALTY_KINDS } from "@county-revenue/core";
+import { sql } from "drizzle-orm";
+import {
+  check,
+  date,
+  index,
+  integer,
+  pgTable,
+  primaryKey,
+  text,
+  uniqueIndex,
+  uuid,
+} from "drizzle-orm/pg-core";
+import { cents, instant, nairobiDayOf, position, primaryId } from "./columns";
+import { penaltyRules, streams, users, zones } from "./county";
+
+export const payers = pgTable(
+  "payers",
+  {
+    id: primaryId(),
+    name: text().notNull(),
+    /** `matchKey` of the name. */
+    nameKey: text().notNull(),
+    phone: text().notNull(),
+    idNumber: text(),
+    /** `matchKey` of the ID number. */
+    idNumberKey: text(),
+    zoneId: uuid()
+      .notNull()
+      .references(() => zones.id),
+    createdBy: uuid()
+      .notNull()
+      .references(() => users.id),
+    createdAt: instant().notNull(),
+    updatedAt: instant().notNull(),
+  },
+  (payer) => [
+    uniqueIndex("payers_identity").on(payer.phone, payer.zoneId, payer.idNumberKey),
+    index("payers_id_number").on(payer.idNumberKey),
+    index("payers_name_search").using("gin", payer.nameKey.op("gin_trgm_ops")),
+    check("payers_phone", sql`${payer.phone} ~ '^254[17][0-9]{8}$'`),
+  ],
+);
+
+/** The id that a phone made for a payer who turned out to exist already. */
+export const payerAliases = pgTable("payer_aliases", {
+  id: uuid().primaryKey(),
+  payerId: uuid()
+    .notNull()
+    .references(() => payers.id),
+});
+
+export const bills = pgTable(
+  "bills",
+  {
+    id: primaryId(),
+    position: position(),
+    number: text().notNull().unique("bills_number"),
+    payCode: text().notNull().unique("bills_pay_code"),
+    payerId: uuid()
+      .notNull()
+      .references(() => payers.id),
+    streamId: uuid()
+      .notNull()
+      .references(() => streams.id),
+    zoneId: uuid()
+      .notNull()
+      .references(() => zones.id),
+    collectorId: uuid()
+      .notNull()
+      .references(() => users.id),
+    reference: text().notNull(),
+    /** `matchKey` of the reference. */
+    referenceKey: text().notNull(),
+    note: text(),
+    quantity: integer().notNull(),
+    unitRateCents: cents().notNull(),
+    amountCents: cents().notNull(),
+    penaltyCents: cents().notNull().default(0),
+    paidCents: cents().notNull().default(0),
+    dueDate: date().notNull(),
+    graceDays: integer().notNull(),
+    createdAt: instant().notNull(),
+    cancelledAt: instant(),
+    cancelledBy: uuid().references(() => users.id),
+    cancelReason: text(),
+    // Derived here only so that lists and reports can filter by them.
+    balanceCents: cents()
+      .notNull()
+      .generatedAlwaysAs(
+        sql`(case when cancelled_at is null then amount_cents + penalty_cents else 0 end) - paid_cents`,
+      ),
+    lastDayOfGrace: date()
+      .notNull()
+      .generatedAlwaysAs(sql`due_date + grace_days`),
+    createdOn: date().notNull().generatedAlwaysAs(nairobiDayOf("created_at")),
+  },
+  (bill) => [
+    index("bills_position").on(bill.position),
+    index("bills_zone").on(bill.zoneId, bill.position),
+    index("bills_payer").on(bill.payerId, bill.position),
+    index("bills_reference").on(bill.referenceKey.op("text_pattern_ops"), bill.createdOn),
+    index("bills_collector").on(bill.collectorId, bill.streamId, bill.position),
+    check(
+      "bills_amount",
+      sql`${bill.quantity} > 0 and ${bill.unitRateCents} > 0 and ${bill.amountCents} = ${bill.unitRateCents} * ${bill.quantity}`,
+    ),
+    check("bills_totals", sql`${bill.penaltyCents} >= 0 and ${bill.paidCents} >= 0`),
+  ],
+);
+
+export const penalties = pgTable(
+  "penalties",
+  {
+    id: primaryId(),
+    position: position(),
+    billId: uuid()
+      .notNull()
+      .references(() => bills.id),
+    ruleId: uuid().references(() => penaltyRules.id),
+    kind: text({ enum: PENALTY_KINDS }).notNull(),
+    amountCents: cents().notNull(),
+    reason: text().notNull(),
+    imposedBy: uuid()
+      .notNull()
+      .references(() => users.id),
+    createdAt: instant().notNull(),
+    waivedAt: instant(),
+    waivedBy: uuid().references(() => users.id),
+    waiveReason: text(),
+  },
+  (penalty) => [
+    uniqueIndex("penalties_once_per_rule").on(penalty.billId, penalty.ruleId),
+    index("penalties_position").on(penalty.position),
+    check("penalties_amount", sql`${penalty.amountCents} > 0`),
+  ],
+);
+
+/** A row, unlike a sequence, rolls back with its transaction, so numbers have no gaps. */
+export const dailyCounters = pgTable(
+  "daily_counters",
+  { series: text().notNull(), day: date().notNull(), last: integer().notNull() },
+  (counter) => [primaryKey({ columns: [counter.series, counter.day] })],
+);
+
+/** Committed with an operation's effect, so that a replay does nothing. */
+export const appliedOperations = pgTable("applied_operations", {
+  id: uuid().primaryKey(),
+  userId: uuid()
+    .notNull()
+    .references(() => users.id),
+  appliedAt: instant().notNull(),
+});

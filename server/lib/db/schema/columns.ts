@@ -1,0 +1,19 @@
+import { type SQL, sql } from "drizzle-orm";
+import { type AnyPgColumn, bigint, timestamp, uuid } from "drizzle-orm/pg-core";
+
+/* eslint-disable @typescript-eslint/explicit-module-boundary-types -- a column builder's type is its definition */
+export const primaryId = () => uuid().primaryKey().defaultRandom();
+export const cents = () => bigint({ mode: "number" });
+export const instant = () => timestamp({ withTimezone: true, precision: 3 });
+/** Order of insertion, for paging. Times can tie, and ids are random. */
+export const position = () => bigint({ mode: "number" }).generatedByDefaultAsIdentity();
+/* eslint-enable @typescript-eslint/explicit-module-boundary-types */
+
+export function nairobiDayOf(columnName: string): SQL {
+  return sql.raw(`((${columnName} at time zone 'UTC') + interval '3 hours')::date`);
+}
+
+/** With the values inline, because a constraint or a partial index takes no parameters. */
+export function isOneOf(column: AnyPgColumn, values: readonly string[]): SQL {
+  return sql`${column} in (${sql.raw(values.map((value) => `'${value}'`).join(", "))})`;
+}

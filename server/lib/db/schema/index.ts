@@ -1,0 +1,5 @@
+export * from "./access";
+export * from "./billing";
+export * from "./county";
+export * from "./outbox";
+export * from "./payments";

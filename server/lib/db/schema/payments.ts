@@ -1,0 +1,149 @@
+import {
+  DECLINE_KINDS,
+  LIVE_STATUSES,
+  PAYMENT_CHANNELS,
+  PAYMENT_SOURCES,
+  PAYMENT_STATUSES,
+  REVIEW_KINDS,
+  REVIEW_OUTCOMES,
+} from "@county-revenue/core";
+import { sql } from "drizzle-orm";
+import { boolean, check, date, index, pgTable, text, uniqueIndex, uuid } from "drizzle-orm/pg-core";
+import { bills } from "./billing";
+import { cents, instant, isOneOf, nairobiDayOf, position, primaryId } from "./columns";
+import { streams, users, zones } from "./county";
+
+export const payments = pgTable(
+  "payments",
+  {
+    id: primaryId(),
+    position: position(),
+    billId: uuid()
+      .notNull()
+      .references(() => bills.id),
+    collectorId: uuid()
+      .notNull()
+      .references(() => users.id),
+    channel: text({ enum: PAYMENT_CHANNELS }).notNull(),
+    phone: text().notNull(),
+    amountCents: cents().notNull(),
+    status: text({ enum: PAYMENT_STATUSES }).notNull(),
+    createdAt: instant().notNull(),
+    /** When it reached success, failed or cancelled. */
+    settledAt: instant(),
+
+    promptAccount: text().unique("payments_prompt_account"),
+    callbackSecretHash: text().unique("payments_callback_secret"),
+    gatewayRequestId: text(),
+    nextQueryAt: instant(),
+    /** A success that did not add up was reported, so no query or later decline may decide it. */
+    doubtful: boolean().notNull().default(false),
+
+    transactionCode: text().unique("payments_one_per_code"),
+    source: text({ enum: PAYMENT_SOURCES }),
+    /** When the money moved, by M-Pesa's word where it gave one. */
+    paidAt: instant(),
+    declineKind: text({ enum: DECLINE_KINDS }),
+    failureReason: text(),
+  },
+  (payment) => [
+    uniqueIndex("payments_one_live_per_bill")
+      .on(payment.billId)
+      .where(isOneOf(payment.status, LIVE_STATUSES)),
+    uniqueIndex("payments_one_live_per_phone")
+      .on(payment.phone)
+      .where(isOneOf(payment.status, LIVE_STATUSES)),
+    index("payments_position").on(payment.position),
+    index("payments_bill").on(payment.billId),
+    index("payments_phone").on(payment.phone, payment.createdAt),
+    index("payments_collector").on(payment.collectorId, payment.position),
+    index("payments_paid_at").on(payment.paidAt),
+    index("payments_unresolved")
+      .on(payment.position)
+      .where(isOneOf(payment.status, [...LIVE_STATUSES, "timeout"])),
+    index("payments_next_query")
+      .on(payment.nextQueryAt)
+      .where(sql`${payment.nextQueryAt} is not null`),
+    check("payments_amount", sql`${payment.amountCents} > 0`),
+    check("payments_status", isOneOf(payment.status, PAYMENT_STATUSES)),
+    check(
+      "payments_code_means_success",
+      sql`${payment.transactionCode} is null or ${payment.status} = 'success'`,
+    ),
+  ],
+);
+
+/** Never changed once issued. It keeps its own copy of all that reports group by. */
+export const receipts = pgTable(
+  "receipts",
+  {
+    id: primaryId(),
+    position: position(),
+    number: text().notNull().unique("receipts_number"),
+    paymentId: uuid()
+      .notNull()
+      .unique("receipts_one_per_payment")
+      .references(() => payments.id),
+    billId: uuid()
+      .notNull()
+      .references(() => bills.id),
+    streamId: uuid()
+      .notNull()
+      .references(() => streams.id),
+    zoneId: uuid()
+      .notNull()
+      .references(() => zones.id),
+    collectorId: uuid()
+      .notNull()
+      .references(() => users.id),
+    channel: text({ enum: PAYMENT_CHANNELS }).notNull(),
+    payerName: text().notNull(),
+    amountCents: cents().notNull(),
+    balanceAfterCents: cents().notNull(),
+    issuedAt: instant().notNull(),
+    issuedOn: date().notNull().generatedAlwaysAs(nairobiDayOf("issued_at")),
+  },
+  (receipt) => [
+    index("receipts_day").on(receipt.issuedOn, receipt.position),
+    index("receipts_collector_day").on(receipt.collectorId, receipt.issuedOn, receipt.position),
+    index("receipts_zone_day").on(receipt.zoneId, receipt.issuedOn, receipt.position),
+    index("receipts_bill").on(receipt.billId),
+  ],
+);
+
+export const reviewItems = pgTable(
+  "review_items",
+  {
+    id: primaryId(),
+    position: position(),
+    kind: text({ enum: REVIEW_KINDS }).notNull(),
+    /** Names what the item is about, so that a repeated message raises it only once. */
+    subject: text().notNull().unique("review_items_subject"),
+    amountCents: cents().notNull(),
+    detail: text().notNull(),
+    transactionCode: text(),
+    paidAt: instant(),
+    paymentId: uuid().references(() => payments.id),
+    billId: uuid().references(() => bills.id),
+    createdAt: instant().notNull(),
+    resolvedAt: instant(),
+    resolvedBy: uuid().references(() => users.id),
+    outcome: text({ enum: REVIEW_OUTCOMES }),
+    resolution: text(),
+  },
+  (item) => [
+    index("review_items_open")
+      .on(item.position)
+      .where(sql`${item.resolvedAt} is null`),
+    index("review_items_code").on(item.transactionCode),
+    index("review_items_bill").on(item.billId),
+  ],
+);
+
+/** M-Pesa cancels a token when it issues the next, so every server process shares this one. */
+export const gatewayTokens = pgTable("gateway_tokens", {
+  /** Identifies the host and consumer key that the token belongs to. */
+  account: text().primaryKey(),
+  token: text().notNull(),
+  expiresAt: instant().notNull(),
+});
