@@ -1,0 +1,7 @@
+import { endpoints } from "@county-revenue/core";
+import { bearerToken, describeSession } from "@/lib/auth/sessions";
+import { route } from "@/lib/http/route";
+
+export const GET = route(endpoints.getSession, (services, _input, { request }) =>
+  describeSession(services, bearerToken(request)),
+);

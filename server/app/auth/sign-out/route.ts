@@ -1,0 +1,8 @@
+import { endpoints } from "@county-revenue/core";
+import { bearerToken, endSession } from "@/lib/auth/sessions";
+import { route } from "@/lib/http/route";
+
+export const POST = route(endpoints.signOut, async (services, _input, { request }) => {
+  await endSession(services, bearerToken(request));
+  return { ok: true as const };
+});

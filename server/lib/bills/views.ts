@@ -1,0 +1,48 @@
+import { type Bill, billBalance, type BillStatus, billStatus, type Day } from "@county-revenue/core";
+import { eq, type SQL, sql } from "drizzle-orm";
+import type { Db } from "@/lib/db/database";
+import { bills, payers, streams } from "@/lib/db/schema";
+
+// eslint-disable-next-line @typescript-eslint/explicit-module-boundary-types -- a query builder's type is its definition
+export function selectBills(db: Db) {
+  return db
+    .select({
+      bill: bills,
+      payerName: payers.name,
+      payerPhone: payers.phone,
+      streamName: streams.name,
+      unit: streams.unit,
+    })
+    .from(bills)
+    .innerJoin(payers, eq(payers.id, bills.payerId))
+    .innerJoin(streams, eq(streams.id, bills.streamId));
+}
+
+export type BillView = Awaited<ReturnType<typeof selectBills>>[number];
+
+export function toBill({ bill, ...names }: BillView, today: Day): Bill {
+  const { position, referenceKey, lastDayOfGrace, createdOn, cancelledBy, ...shown } = bill;
+  return {
+    ...shown,
+    ...names,
+    balanceCents: billBalance(bill),
+    status: billStatus(bill, today),
+    createdAt: bill.createdAt.toISOString(),
+    cancelledAt: bill.cancelledAt?.toISOString() ?? null,
+    localOnly: false,
+  };
+}
+
+export const isOwing: SQL = sql`${bills.balanceCents} > 0`;
+
+/** `billStatus` as a condition that can use an index. A test holds the two together. */
+export function hasStatus(status: BillStatus, today: Day): SQL {
+  const inTime = sql`${isOwing} and ${bills.lastDayOfGrace} >= ${today}`;
+  return {
+    cancelled: sql`(${bills.cancelledAt} is not null)`,
+    paid: sql`(${bills.cancelledAt} is null and ${bills.balanceCents} <= 0)`,
+    overdue: sql`(${isOwing} and ${bills.lastDayOfGrace} < ${today})`,
+    partially_paid: sql`(${inTime} and ${bills.paidCents} > 0)`,
+    open: sql`(${inTime} and ${bills.paidCents} = 0)`,
+  }[status];
+}

@@ -1,0 +1,22 @@
+import { reviewItems } from "@/lib/db/schema";
+import type { Services } from "@/lib/runtime/services";
+
+export type ReviewRow = typeof reviewItems.$inferSelect;
+
+type NewReviewItem = Pick<
+  typeof reviewItems.$inferInsert,
+  "kind" | "subject" | "amountCents" | "detail" | "transactionCode" | "paidAt" | "paymentId" | "billId"
+>;
+
+/** Puts an item before the officials, once for each subject. Returns its id if it is new. */
+export async function raiseReviewItem(
+  { db, clock }: Services,
+  item: NewReviewItem,
+): Promise<string | undefined> {
+  const [raised] = await db
+    .insert(reviewItems)
+    .values({ ...item, subject: `${item.kind}:${item.subject}`, createdAt: clock.now() })
+    .onConflictDoNothing({ target: reviewItems.subject })
+    .returning({ id: reviewItems.id });
+  return raised?.id;
+}

@@ -1,0 +1,129 @@
+import { type Api, createFakeClock, createHttpApi, type Role } from "@county-revenue/core";
+import { afterAll } from "vitest";
+import type { Database } from "@/lib/db/database";
+import { users, zones } from "@/lib/db/schema";
+import type { OutgoingMessage } from "@/lib/gateways/messages";
+import type { MpesaGateway } from "@/lib/gateways/mpesa/gateway";
+import { startSession } from "@/lib/auth/sessions";
+import { createLog } from "@/lib/runtime/log";
+import { createServices, installServices, type Services } from "@/lib/runtime/services";
+import { runDueWork } from "@/lib/runtime/worker";
+import { emptyDatabase, openTestDatabase } from "./database";
+import { fetchRoute } from "./routes";
+
+export const BASE_URL = "https://revenue.county.example";
+/** 14:00 in Nairobi. */
+export const START = "2026-11-18T11:00:00.000Z";
+
+// Opening a database is slow, so a test file shares one and each county empties it.
+let opened: Promise<Database> | undefined;
+let previous: Services | undefined;
+afterAll(async () => {
+  await previous?.background.idle();
+  await (await opened)?.close();
+});
+
+function recordingGateway() {
+  const gateway = {
+    sent: [] as OutgoingMessage[],
+    state: "up" as "up" | "down" | "rejecting",
+    async send(message: OutgoingMessage) {
+      if (gateway.state === "down") throw new Error("The gateway is down");
+      if (gateway.state === "rejecting") return "rejected" as const;
+      gateway.sent.push(message);
+      return "sent" as const;
+    },
+  };
+  return gateway;
+}
+
+export function apiFor(token: string | null): Api {
+  return createHttpApi({ baseUrl: BASE_URL, fetch: fetchRoute, getToken: () => token });
+}
+
+/** The real server code on an empty database and a fake clock, with one zone, an official and a collector. */
+export async function startCounty(options: { mpesa?: MpesaGateway } = {}) {
+  await previous?.background.idle();
+  const database = await (opened ??= openTestDatabase());
+  await emptyDatabase(database);
+
+  const clock = createFakeClock(START);
+  const sms = recordingGateway();
+  const mail = recordingGateway();
+  const logLines: string[] = [];
+  const log = createLog("info", {
+    write(line) {
+      logLines.push(line);
+      if (line.startsWith('{"level":50')) console.error(line);
+    },
+  });
+  const services = await createServices({
+    site: {
+      county: { name: "Sample County", mode: "live", paybillNumber: "600000" },
+      publicUrl: BASE_URL,
+      paybillToken: "0123456789abcdef0123456789abcdef",
+      mpesaQueriesPerMinute: 60,
+    },
+    database,
+    clock,
+    log,
+    mpesa: options.mpesa!,
+    sms,
+    mail,
+  });
+  installServices(services);
+  previous = services;
+
+  async function addZone(name: string) {
+    const [zone] = await services.db.insert(zones).values({ name }).returning();
+    return zone;
+  }
+
+  /** Adds a user and signs them in. After moving the clock past a session's end, call `signIn` again. */
+  async function addStaff(role: Role, name: string, zoneIds: string[]) {
+    const email = `${name.toLowerCase().replaceAll(" ", ".")}@county.example`;
+    const [user] = await services.db
+      .insert(users)
+      .values({ role, name, email, zoneIds, createdAt: clock.now() })
+      .returning();
+    const staff = {
+      ...user,
+      token: "",
+      api: createHttpApi({ baseUrl: BASE_URL, fetch: fetchRoute, getToken: (): string => staff.token }),
+      async signIn() {
+        staff.token = await startSession(services, user.id);
+      },
+    };
+    await staff.signIn();
+    everyone.push(staff);
+    return staff;
+  }
+
+  const everyone: { signIn(): Promise<void> }[] = [];
+  const zone = await addZone("Ngara");
+  return {
+    services,
+    db: services.db,
+    clock,
+    sms,
+    mail,
+    logLines,
+    zone,
+    official: await addStaff("official", "Official", []),
+    collector: await addStaff("collector", "Collector", [zone.id]),
+    addZone,
+    addStaff,
+    /** Waits for work in flight, then runs the jobs that are due: timeouts, queries and the outbox. */
+    work: () => runDueWork(services),
+    /** Moves the clock, runs what falls due, and gives everyone a fresh session. */
+    async skip(milliseconds: number) {
+      await services.background.idle();
+      clock.advance(milliseconds);
+      await runDueWork(services);
+      for (const staff of everyone) await staff.signIn();
+    },
+  };
+}
+
+export type TestCounty = Awaited<ReturnType<typeof startCounty>>;
+export type TestStaff = TestCounty["collector"];

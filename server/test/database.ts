@@ -1,0 +1,46 @@
+import { randomUUID } from "node:crypto";
+import { fileURLToPath } from "node:url";
+import { sql } from "drizzle-orm";
+import pg from "pg";
+import { type Database, queryRows } from "@/lib/db/database";
+import { openEmbedded } from "@/lib/db/embedded";
+import { openPostgres } from "@/lib/db/postgres";
+import { createLog } from "@/lib/runtime/log";
+
+export const migrationsFolder = fileURLToPath(new URL("../migrations", import.meta.url));
+
+/** When set, tests make their own databases on this PostgreSQL server instead of using PGlite. */
+export const postgresUrl = process.env.TEST_DATABASE_URL;
+
+async function administer(statement: string) {
+  const client = new pg.Client({ connectionString: postgresUrl });
+  await client.connect();
+  await client.query(statement).finally(() => client.end());
+}
+
+export async function createPostgresDatabase() {
+  const name = `test_${randomUUID().replaceAll("-", "")}`;
+  await administer(`create database ${name}`);
+  const url = new URL(postgresUrl!);
+  url.pathname = name;
+  return { url: url.href, drop: () => administer(`drop database ${name} with (force)`) };
+}
+
+export async function openTestDatabase(): Promise<Database> {
+  if (!postgresUrl) return openEmbedded(undefined, migrationsFolder);
+  const { url, drop } = await createPostgresDatabase();
+  const database = await openPostgres(url, migrationsFolder, createLog("silent"));
+  return { ...database, close: () => database.close().then(drop) };
+}
+
+export async function emptyDatabase({ db }: Database) {
+  const tables = await queryRows<{ name: string }>(
+    db,
+    sql`select tablename as name from pg_tables where schemaname = 'public'`,
+  );
+  await db.transaction(async (tx) => {
+    // Turns off the triggers that keep receipts and the audit trail from being removed.
+    await tx.execute(sql`set local session_replication_role = replica`);
+    for (const { name } of tables) await tx.execute(sql`delete from ${sql.identifier(name)}`);
+  });
+}
