@@ -10,6 +10,7 @@ import {
 import type { Connection } from "@/lib/connection";
 import type { Dependencies } from "@/lib/dependencies";
 import { createObservable, type Observable } from "@/lib/observable";
+import { closeCache, openCache } from "@/lib/offline/userCache";
 import { forgetSession, loadSession, saveProfile, saveTicket, type Ticket } from "./storage";
 
 /** Touches reach the server and the keychain at most this often. */
@@ -60,7 +61,11 @@ export function createSessionStore({ serverUrl, clock }: Dependencies, connectio
     state.set({ status: "signedOut", reason, email: reason === "signedOut" ? undefined : user.email });
     // Offline this fails, and the server's own idle limit ends the session.
     current.api.signOut({}).catch(() => {});
-    await forgetSession(user.id);
+    // After a session that merely ran out the same user signs in again, and a second download costs money.
+    await Promise.all([
+      forgetSession(user.id),
+      reason !== "ended" && closeCache({ serverUrl, userId: user.id }),
+    ]);
   }
 
   function enforceLimits(): void {
@@ -88,6 +93,7 @@ export function createSessionStore({ serverUrl, clock }: Dependencies, connectio
     async restore() {
       const stored = await loadSession(serverUrl);
       if (!stored) return state.set({ status: "signedOut" });
+      await openCache(stored.ticket);
       open(stored.ticket, stored.session);
       enforceLimits();
       void refresh();
@@ -95,6 +101,7 @@ export function createSessionStore({ serverUrl, clock }: Dependencies, connectio
     async begin({ token, user, zones, county, startedAt }) {
       const session = { user, zones, county, startedAt };
       const fresh = { token, serverUrl, userId: user.id, startedAt: now(), lastActiveAt: now() };
+      await openCache(fresh);
       await Promise.all([saveTicket(fresh), saveProfile(session)]);
       open(fresh, session);
     },
