@@ -3,3 +3,4 @@ export * from "./billing";
 export * from "./county";
 export * from "./outbox";
 export * from "./payments";
+export * from "./sandbox";
