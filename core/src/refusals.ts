@@ -44,6 +44,7 @@ const REFUSALS = {
   zone_name_taken: [409, "Another zone already has that name."],
   last_official: [409, "The county needs at least one active official."],
 
+  payer_exists: [409, "Another payer in that zone already has that phone and ID number."],
   stream_inactive: [409, "That revenue stream is no longer in use."],
   rate_not_current: [409, "That rate is not one that this stream has had in the last 7 days."],
   bill_cancelled: [409, "This bill is cancelled."],

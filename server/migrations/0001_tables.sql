@@ -20,6 +20,7 @@ CREATE TABLE "sign_in_codes" (
 --> statement-breakpoint
 CREATE TABLE "applied_operations" (
 	"id" uuid PRIMARY KEY NOT NULL,
+	"fingerprint" text NOT NULL,
 	"user_id" uuid NOT NULL,
 	"applied_at" timestamp (3) with time zone NOT NULL
 );
@@ -54,6 +55,11 @@ CREATE TABLE "bills" (
 	CONSTRAINT "bills_pay_code" UNIQUE("pay_code"),
 	CONSTRAINT "bills_amount" CHECK ("bills"."quantity" > 0 and "bills"."unit_rate_cents" > 0 and "bills"."amount_cents" = "bills"."unit_rate_cents" * "bills"."quantity"),
 	CONSTRAINT "bills_totals" CHECK ("bills"."penalty_cents" >= 0 and "bills"."paid_cents" >= 0)
+);
+--> statement-breakpoint
+CREATE TABLE "client_ids" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"fingerprint" text NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "daily_counters" (

@@ -1,6 +1,7 @@
 import { addDays, type Day } from "../calendar";
-import { percentOf } from "../money";
-import { invalidInput } from "../refusals";
+import { formatKes, MAX_AMOUNT_CENTS, percentOf } from "../money";
+import { invalidInput, refuse } from "../refusals";
+import { assertNotCancelled } from "./actions";
 import { type BillLedger, billStatus, outstandingPrincipal } from "./ledger";
 
 export const PENALTY_KINDS = ["late", "non_compliance"] as const;
@@ -47,4 +48,48 @@ export function proposePenalties(
       basisPoints: rule.kind === "flat" ? null : rule.value,
     }))
     .filter((proposal) => proposal.amountCents > 0);
+}
+
+interface PenaltyRequest {
+  amountCents?: number;
+  basisPoints?: number;
+  ruleId?: string;
+}
+
+interface PenaltyHistory {
+  /** The rules of the bill's stream, inactive ones included. */
+  rules: readonly (LateRule & { active: boolean })[];
+  imposed: readonly { ruleId: string | null }[];
+}
+
+function proposedAmount(
+  bill: BillLedger,
+  ruleId: string,
+  { rules, imposed }: PenaltyHistory,
+  today: Day,
+): number | undefined {
+  if (imposed.some((penalty) => penalty.ruleId === ruleId)) throw refuse("penalty_already_accepted");
+  const rule = rules.find(({ id }) => id === ruleId);
+  if (!rule || today <= addDays(bill.dueDate, rule.graceDays)) throw refuse("penalty_not_proposed");
+  return proposePenalties(bill, rule.active ? [rule] : [], imposed, today)[0]?.amountCents;
+}
+
+/**
+ * What a new penalty adds to a bill. A stated amount stands even if the bill was paid meanwhile,
+ * because a penalty imposed offline keeps the figure that the collector saw.
+ */
+export function penaltyAmount(
+  bill: BillLedger,
+  { amountCents, basisPoints, ruleId }: PenaltyRequest,
+  history: PenaltyHistory,
+  today: Day,
+): number {
+  assertNotCancelled(bill);
+  const proposed = ruleId ? proposedAmount(bill, ruleId, history, today) : undefined;
+  const amount = amountCents ?? (basisPoints ? percentPenalty(bill, basisPoints) : proposed);
+  if (amount === undefined) throw refuse("penalty_not_proposed");
+  if (bill.penaltyCents + amount > MAX_AMOUNT_CENTS) {
+    throw invalidInput("amountCents", `That takes the bill's penalties over ${formatKes(MAX_AMOUNT_CENTS)}.`);
+  }
+  return amount;
 }

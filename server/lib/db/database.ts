@@ -1,3 +1,4 @@
+import { notFound } from "@county-revenue/core";
 import type { SQL } from "drizzle-orm";
 import type { PgDatabase, PgQueryResultHKT } from "drizzle-orm/pg-core";
 
@@ -35,4 +36,10 @@ export function preparedOnce<Statement>(prepare: (db: Db) => Statement): (db: Db
     statements.set(db, statement);
     return statement;
   };
+}
+
+/** For a look-up by id. `what` names the record in the refusal. */
+export function foundRow<Row>([row]: Row[], what: string): Row {
+  if (row === undefined) throw notFound(what);
+  return row;
 }

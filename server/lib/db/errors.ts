@@ -1,3 +1,5 @@
+import { type RefusalCode, refuse } from "@county-revenue/core";
+
 interface DriverError {
   code?: string;
   constraint?: string;
@@ -16,4 +18,17 @@ export function brokenConstraint(error: unknown): string | undefined {
 
 export function isDeadlock(error: unknown): boolean {
   return driverError(error).code === DEADLOCK;
+}
+
+/** Lets a unique index decide a conflict, which unlike a check beforehand also holds in a race. */
+export async function refuseOnConflict<Result>(
+  statement: PromiseLike<Result>,
+  refusals: Record<string, RefusalCode>,
+): Promise<Result> {
+  try {
+    return await statement;
+  } catch (error) {
+    const code = refusals[brokenConstraint(error) ?? ""];
+    throw code ? refuse(code) : error;
+  }
 }

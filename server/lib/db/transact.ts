@@ -23,6 +23,18 @@ export async function transact<Context extends { db: Db }, Result>(
   }
 }
 
+/** Runs reads that must agree with each other. Inside a transaction it simply joins it. */
+export function inSnapshot<Context extends { db: Db }, Result>(
+  context: Context,
+  read: (context: Context) => Promise<Result>,
+): Promise<Result> {
+  if (is(context.db, PgTransaction)) return read(context);
+  return context.db.transaction((db) => read({ ...context, db }), {
+    isolationLevel: "repeatable read",
+    accessMode: "read only",
+  });
+}
+
 /** Makes transactions that name the same thing take turns, where there is no row to lock yet. */
 export async function lockName(db: Db, name: string): Promise<void> {
   await db.execute(sql`select pg_advisory_xact_lock(hashtextextended(${name}, 0))`);

@@ -143,9 +143,13 @@ export const dailyCounters = pgTable(
   (counter) => [primaryKey({ columns: [counter.series, counter.day] })],
 );
 
+/** What each client-made id was first used for. The record itself cannot say, as it may have been edited since. */
+export const clientIds = pgTable("client_ids", { id: uuid().primaryKey(), fingerprint: text().notNull() });
+
 /** Committed with an operation's effect, so that a replay does nothing. */
 export const appliedOperations = pgTable("applied_operations", {
   id: uuid().primaryKey(),
+  fingerprint: text().notNull(),
   userId: uuid()
     .notNull()
     .references(() => users.id),

@@ -1,0 +1,6 @@
+import { endpoints } from "@county-revenue/core";
+import { createUser, listUsers } from "@/lib/admin/users";
+import { route } from "@/lib/http/route";
+
+export const GET = route(endpoints.listUsers, listUsers);
+export const POST = route(endpoints.createUser, createUser);

@@ -1,0 +1,90 @@
+import {
+  formatKes,
+  formatPercent,
+  type Page,
+  type ParsedInput,
+  parseInput,
+  type PenaltyRule,
+  wholePenaltyRule,
+} from "@county-revenue/core";
+import { and, eq } from "drizzle-orm";
+import { auditChanges, changedFields } from "@/lib/audit/changes";
+import { audit } from "@/lib/audit/record";
+import { createOnce } from "@/lib/db/createOnce";
+import { type Db, foundRow } from "@/lib/db/database";
+import { pager } from "@/lib/db/paging";
+import { penaltyRules } from "@/lib/db/schema";
+import { transact } from "@/lib/db/transact";
+import type { StaffServices } from "@/lib/runtime/services";
+import { lockStream } from "./streams";
+
+function toRule({ position, ...rule }: typeof penaltyRules.$inferSelect): PenaltyRule {
+  return rule;
+}
+
+async function lockRule({ db }: StaffServices, ruleId: string): Promise<PenaltyRule> {
+  const rows = await db.select().from(penaltyRules).where(eq(penaltyRules.id, ruleId)).for("no key update");
+  return toRule(foundRow(rows, "Penalty rule"));
+}
+
+export function activeRules(db: Db, streamId: string): Promise<PenaltyRule[]> {
+  return db
+    .select()
+    .from(penaltyRules)
+    .where(and(eq(penaltyRules.streamId, streamId), eq(penaltyRules.active, true)))
+    .orderBy(penaltyRules.position);
+}
+
+export async function listPenaltyRules(
+  { db }: StaffServices,
+  input: ParsedInput<"listPenaltyRules">,
+): Promise<Page<PenaltyRule>> {
+  const paging = pager(input, "asc", [[penaltyRules.position, "integer"]]);
+  const rows = await db
+    .select()
+    .from(penaltyRules)
+    .where(and(input.streamId ? eq(penaltyRules.streamId, input.streamId) : undefined, paging.after))
+    .orderBy(...paging.orderBy)
+    .limit(paging.limit);
+  return paging.page(rows, (rule) => [rule.position], toRule);
+}
+
+export function createPenaltyRule(
+  services: StaffServices,
+  input: ParsedInput<"createPenaltyRule">,
+): Promise<PenaltyRule> {
+  return createOnce(services, {
+    table: "penalty_rules",
+    input,
+    read: lockRule,
+    async create(tx, id) {
+      const stream = await lockStream(tx, input.streamId);
+      const rule = { ...input, id, active: true };
+      await tx.db.insert(penaltyRules).values(rule);
+      const charge = rule.kind === "flat" ? formatKes(rule.value) : formatPercent(rule.value);
+      await audit(
+        tx,
+        "penalty_rule.create",
+        id,
+        `${charge} on ${stream.name} after ${rule.graceDays} grace days`,
+      );
+      return rule;
+    },
+  });
+}
+
+export function updatePenaltyRule(
+  services: StaffServices,
+  { ruleId, ...edit }: ParsedInput<"updatePenaltyRule">,
+): Promise<PenaltyRule> {
+  return transact(services, async (tx) => {
+    const rule = await lockRule(tx, ruleId);
+    const changes = changedFields(rule, edit);
+    if (!changes) return rule;
+    const edited = { ...rule, ...changes };
+    parseInput(wholePenaltyRule, edited);
+    await tx.db.update(penaltyRules).set(changes).where(eq(penaltyRules.id, ruleId));
+    await auditChanges(tx, "penalty_rule.update", rule, changes);
+    return edited;
+  });
+}

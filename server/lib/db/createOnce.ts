@@ -1,0 +1,56 @@
+import { createHash, randomUUID } from "node:crypto";
+import { isRefusal, refuse } from "@county-revenue/core";
+import { and, eq } from "drizzle-orm";
+import type { Db } from "./database";
+import { refuseOnConflict } from "./errors";
+import { clientIds } from "./schema";
+import { transact } from "./transact";
+
+/** The same for the same kind and parsed fields, in any order, and whether a blank one is sent or left out. */
+export function fingerprintOf(kind: string, fields: object): string {
+  const given = Object.entries(fields)
+    .filter(([, value]) => value !== undefined && value !== null)
+    .toSorted(([first], [second]) => (first < second ? -1 : 1));
+  return createHash("sha256")
+    .update(JSON.stringify([kind, given]))
+    .digest("base64url");
+}
+
+/** Whether the id is new. A second request waits here until the first has committed or rolled back. */
+async function claimId(db: Db, id: string, fingerprint: string): Promise<boolean> {
+  const claimed = await db.insert(clientIds).values({ id, fingerprint }).onConflictDoNothing().returning();
+  if (claimed.length > 0) return true;
+  const repeats = await db.$count(
+    clientIds,
+    and(eq(clientIds.id, id), eq(clientIds.fingerprint, fingerprint)),
+  );
+  if (repeats === 0) throw refuse("id_reused");
+  return false;
+}
+
+interface Creation<Context, Created> {
+  /** The name of the table that holds the record. */
+  table: string;
+  input: { id?: string };
+  create: (tx: Context, id: string) => Promise<Created>;
+  /** Refuses a record that the caller may not see. */
+  read: (tx: Context, id: string) => Promise<Created>;
+}
+
+/** Creates a record in a transaction. The same client-made id and input again only reads it; any other use of the id is refused. */
+export function createOnce<Context extends { db: Db }, Created>(
+  context: Context,
+  { table, input, create, read }: Creation<Context, Created>,
+): Promise<Created> {
+  return transact(context, async (tx) => {
+    const { id } = input;
+    if (id === undefined) return create(tx, randomUUID());
+    if (await claimId(tx.db, id, fingerprintOf(table, input))) {
+      // An id that the server made was never claimed.
+      return refuseOnConflict(create(tx, id), { [`${table}_pkey`]: "id_reused" });
+    }
+    return read(tx, id).catch((error: unknown) => {
+      throw isRefusal(error) ? refuse("id_reused") : error;
+    });
+  });
+}
