@@ -3,6 +3,7 @@ import { act, fireEvent, render, screen } from "@testing-library/react-native";
 
 import { App } from "@/App";
 import type { Dependencies } from "@/lib/dependencies";
+import { COLLECTOR_EMAIL, type StandIn } from "@/lib/standIn";
 import { network } from "./device";
 
 export type Backend = Pick<Dependencies, "connect" | "clock">;
@@ -47,4 +48,10 @@ export async function signIn(email: string, readCode: () => string | Promise<str
   await type("One-time code", await readCode());
   await press("Sign in");
   await screen.findByRole("tab", { name: "Home" });
+}
+
+/** Renders the app on the stand-in, and signs in as far as Home. */
+export async function renderSignedIn(standIn: StandIn, email = COLLECTOR_EMAIL) {
+  await renderApp(standIn);
+  await signIn(email, () => standIn.signInCode(email));
 }
