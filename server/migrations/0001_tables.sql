@@ -194,7 +194,8 @@ CREATE TABLE "reminders" (
 CREATE TABLE "gateway_tokens" (
 	"account" text PRIMARY KEY NOT NULL,
 	"token" text NOT NULL,
-	"expires_at" timestamp (3) with time zone NOT NULL
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	"leased_until" timestamp (3) with time zone
 );
 --> statement-breakpoint
 CREATE TABLE "payments" (

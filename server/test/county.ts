@@ -3,17 +3,27 @@ import { afterAll } from "vitest";
 import type { Database } from "@/lib/db/database";
 import { users, zones } from "@/lib/db/schema";
 import type { OutgoingMessage } from "@/lib/gateways/messages";
+import { createDaraja } from "@/lib/gateways/mpesa/daraja";
 import type { MpesaGateway } from "@/lib/gateways/mpesa/gateway";
 import { startSession } from "@/lib/auth/sessions";
 import { createLog } from "@/lib/runtime/log";
 import { createServices, installServices, type Services } from "@/lib/runtime/services";
 import { runDueWork } from "@/lib/runtime/worker";
+import { createMpesaSimulator } from "@/lib/simulator/mpesa";
 import { emptyDatabase, openTestDatabase } from "./database";
 import { fetchRoute } from "./routes";
 
 export const BASE_URL = "https://revenue.county.example";
 /** 14:00 in Nairobi. */
 export const START = "2026-11-18T11:00:00.000Z";
+export const PAYBILL_TOKEN = "0123456789abcdef0123456789abcdef";
+export const MPESA_SETTINGS = {
+  baseUrl: "https://daraja.example",
+  consumerKey: "test-consumer-key",
+  consumerSecret: "test-consumer-secret",
+  shortCode: "600000",
+  passkey: "test-passkey",
+};
 
 // Opening a database is slow, so a test file shares one and each county empties it.
 let opened: Promise<Database> | undefined;
@@ -57,17 +67,36 @@ export async function startCounty(options: { mpesa?: MpesaGateway } = {}) {
       if (line.startsWith('{"level":50')) console.error(line);
     },
   });
+  // Replace either direction to drop, repeat, delay or rewrite what passes between the server and M-Pesa.
+  const wire = {
+    toMpesa: (request: Request): Promise<Response> => mpesa.handle(request),
+    toServer: (url: string, body: object): Promise<unknown> =>
+      fetchRoute(url, { method: "POST", body: JSON.stringify(body) }),
+  };
+  const mpesa = createMpesaSimulator({
+    credentials: MPESA_SETTINGS,
+    clock,
+    deliver: (url, body) => wire.toServer(url, body),
+    paybillUrl: `${BASE_URL}/callbacks/paybill/${PAYBILL_TOKEN}`,
+  });
+  const daraja = createDaraja({
+    settings: MPESA_SETTINGS,
+    db: database.db,
+    clock,
+    log,
+    fetch: (url, init) => wire.toMpesa(new Request(url, init)),
+  });
   const services = await createServices({
     site: {
       county: { name: "Sample County", mode: "live", paybillNumber: "600000" },
       publicUrl: BASE_URL,
-      paybillToken: "0123456789abcdef0123456789abcdef",
+      paybillToken: PAYBILL_TOKEN,
       mpesaQueriesPerMinute: 60,
     },
     database,
     clock,
     log,
-    mpesa: options.mpesa!,
+    mpesa: options.mpesa ?? daraja,
     sms,
     mail,
   });
@@ -107,6 +136,9 @@ export async function startCounty(options: { mpesa?: MpesaGateway } = {}) {
     clock,
     sms,
     mail,
+    /** The simulator behind the real adapter, with the payer's phone. */
+    mpesa,
+    wire,
     logLines,
     zone,
     official: await addStaff("official", "Official", []),

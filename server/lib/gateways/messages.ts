@@ -9,3 +9,8 @@ export interface OutgoingMessage {
 export interface MessageGateway {
   send(message: OutgoingMessage): Promise<"sent" | "rejected">;
 }
+
+export interface CheckedMessageGateway extends MessageGateway {
+  /** Throws with a readable reason if a message could not be sent now. It sends nothing. */
+  check(): Promise<void>;
+}

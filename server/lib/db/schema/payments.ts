@@ -142,8 +142,10 @@ export const reviewItems = pgTable(
 
 /** M-Pesa cancels a token when it issues the next, so every server process shares this one. */
 export const gatewayTokens = pgTable("gateway_tokens", {
-  /** Identifies the host and consumer key that the token belongs to. */
+  /** Identifies the host and credentials that the token belongs to. */
   account: text().primaryKey(),
   token: text().notNull(),
   expiresAt: instant().notNull(),
+  /** Set, by the database's clock, while one process asks for the next token. */
+  leasedUntil: instant(),
 });

@@ -1,0 +1,69 @@
+import { z } from "zod";
+import type { PushResult, QueryResult, Unknown } from "./gateway";
+import { storableText } from "./inbound";
+import { wireText } from "./protocol";
+import { declined, declinedInWords, listedDecline, PAID, STILL_PENDING } from "./results";
+
+const replyFields = z.object({
+  access_token: wireText,
+  expires_in: wireText,
+  ResponseCode: wireText,
+  ResponseDescription: wireText,
+  CheckoutRequestID: wireText,
+  ResultCode: wireText,
+  errorCode: wireText,
+  errorMessage: wireText,
+});
+
+/** Any answer from Daraja. A field that it lacks is empty, as all are when it is not JSON. */
+export type Reply = z.output<typeof replyFields> & { status: number; ok: boolean };
+
+const STALE_TOKEN_CODES = ["404.001.03", "400.003.01", "401.002.01"];
+const THROTTLE_CODES = ["500.003.02", "500.003.03"];
+const BAD_FIELD = "400.002.02";
+/** Stands for several faults, which only its message tells apart. */
+const OVERLOADED_CODE = "500.001.1001";
+
+export const UNKNOWN: Unknown = { outcome: "unknown" };
+
+export async function readReply(response: Response): Promise<Reply> {
+  const body: unknown = await response.json().catch(() => null);
+  const fields = replyFields.safeParse(body).data ?? replyFields.parse({});
+  return { ...fields, status: response.status, ok: response.ok };
+}
+
+export function isStaleToken(reply: Reply): boolean {
+  return STALE_TOKEN_CODES.includes(reply.errorCode);
+}
+
+function isThrottled(reply: Reply): boolean {
+  return reply.status === 429 || THROTTLE_CODES.includes(reply.errorCode);
+}
+
+/** Declines only where the reply shows that no prompt went out. */
+export function judgePushReply(reply: Reply): PushResult {
+  const { ResponseCode: responseCode, errorCode, errorMessage } = reply;
+  if (reply.ok && responseCode !== "") {
+    const requestId = storableText(reply.CheckoutRequestID);
+    if (responseCode === "0") return requestId ? { outcome: "accepted", requestId } : UNKNOWN;
+    return responseCode === STILL_PENDING ? UNKNOWN : declinedInWords(reply.ResponseDescription);
+  }
+  if (isStaleToken(reply) || isThrottled(reply)) return declined("not_sent");
+  if (errorCode === OVERLOADED_CODE) {
+    if (/lock subscriber/i.test(errorMessage)) return declined("phone_busy");
+    return /merchant|credentials|password/i.test(errorMessage) ? declined("county_setup") : UNKNOWN;
+  }
+  if (errorCode === BAD_FIELD) {
+    if (/phone|PartyA|msisdn/i.test(errorMessage)) return declined("invalid_phone");
+    return /amount/i.test(errorMessage) ? declinedInWords(errorMessage) : declined("county_setup");
+  }
+  return /^40[0-5]\./.test(errorCode) && reply.status < 500 ? declinedInWords(errorMessage) : UNKNOWN;
+}
+
+/** An error or an unlisted code says nothing about the payment, only about the question. */
+export function judgeQueryReply(reply: Reply, requestId: string): QueryResult {
+  if (isThrottled(reply)) return { outcome: "throttled" };
+  const isAboutAnother = reply.CheckoutRequestID !== "" && reply.CheckoutRequestID !== requestId;
+  if (!reply.ok || reply.errorCode !== "" || isAboutAnother) return UNKNOWN;
+  return reply.ResultCode === PAID ? { outcome: "paid" } : (listedDecline(reply.ResultCode) ?? UNKNOWN);
+}
