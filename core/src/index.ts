@@ -4,6 +4,7 @@ export * from "./clock";
 export * from "./money";
 export * from "./phone";
 export * from "./refusals";
+export * from "./search";
 export * from "./sms";
 export * from "./text";
 export * from "./bills/actions";

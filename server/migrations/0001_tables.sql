@@ -35,7 +35,7 @@ CREATE TABLE "bills" (
 	"zone_id" uuid NOT NULL,
 	"collector_id" uuid NOT NULL,
 	"reference" text NOT NULL,
-	"reference_key" text NOT NULL,
+	"reference_key" text COLLATE "C" NOT NULL,
 	"note" text,
 	"quantity" integer NOT NULL,
 	"unit_rate_cents" bigint NOT NULL,
@@ -77,10 +77,10 @@ CREATE TABLE "payer_aliases" (
 CREATE TABLE "payers" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"name" text NOT NULL,
-	"name_key" text NOT NULL,
-	"phone" text NOT NULL,
+	"name_key" text COLLATE "C" NOT NULL,
+	"phone" text COLLATE "C" NOT NULL,
 	"id_number" text,
-	"id_number_key" text,
+	"id_number_key" text COLLATE "C",
 	"zone_id" uuid NOT NULL,
 	"created_by" uuid NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
@@ -315,9 +315,13 @@ CREATE INDEX "bills_position" ON "bills" USING btree ("position");--> statement-
 CREATE INDEX "bills_zone" ON "bills" USING btree ("zone_id","position");--> statement-breakpoint
 CREATE INDEX "bills_payer" ON "bills" USING btree ("payer_id","position");--> statement-breakpoint
 CREATE INDEX "bills_reference" ON "bills" USING btree ("reference_key" text_pattern_ops,"created_on");--> statement-breakpoint
+CREATE INDEX "bills_reference_payer" ON "bills" USING btree ("reference_key","payer_id","zone_id");--> statement-breakpoint
 CREATE INDEX "bills_collector" ON "bills" USING btree ("collector_id","stream_id","position");--> statement-breakpoint
 CREATE UNIQUE INDEX "payers_identity" ON "payers" USING btree ("phone","zone_id","id_number_key");--> statement-breakpoint
-CREATE INDEX "payers_id_number" ON "payers" USING btree ("id_number_key");--> statement-breakpoint
+CREATE INDEX "payers_by_phone" ON "payers" USING btree ("phone","id","zone_id");--> statement-breakpoint
+CREATE INDEX "payers_by_id_number" ON "payers" USING btree ("id_number_key","id","zone_id");--> statement-breakpoint
+CREATE INDEX "payers_by_name" ON "payers" USING btree ("name_key","id","zone_id");--> statement-breakpoint
+CREATE INDEX "payers_by_zone" ON "payers" USING btree ("zone_id","name_key","id");--> statement-breakpoint
 CREATE INDEX "payers_name_search" ON "payers" USING gin ("name_key" gin_trgm_ops);--> statement-breakpoint
 CREATE UNIQUE INDEX "penalties_once_per_rule" ON "penalties" USING btree ("bill_id","rule_id");--> statement-breakpoint
 CREATE INDEX "penalties_position" ON "penalties" USING btree ("position");--> statement-breakpoint

@@ -1,4 +1,8 @@
 import type { Input } from "@county-revenue/core";
+import { adjustBill, lockBill } from "@/lib/bills/ledger";
+import { takeNumber } from "@/lib/bills/numbering";
+import { payments, receipts } from "@/lib/db/schema";
+import { transact } from "@/lib/db/transact";
 import type { TestCounty, TestStaff } from "./county";
 
 let made = 0;
@@ -36,5 +40,41 @@ export async function addBill(
     ...fields,
     payerId: fields.payerId ?? (await addPayer(county)).id,
     streamId: fields.streamId ?? (await addStream(county)).id,
+  });
+}
+
+/** Records a payment straight into the ledger, for tests that are not about how it arrived. */
+export function recordPayment(county: TestCounty, billId: string, amountCents: number) {
+  return transact(county.services, async (tx) => {
+    const bill = await adjustBill(tx, await lockBill(tx, billId), { paidCents: amountCents });
+    const now = tx.clock.now();
+    const paid = { billId, amountCents, collectorId: bill.collectorId, channel: "paybill" as const };
+    const [payment] = await tx.db
+      .insert(payments)
+      .values({ ...paid, phone: "254712345678", status: "success", source: "notice", createdAt: now })
+      .returning();
+    await tx.db.insert(receipts).values({
+      ...paid,
+      paymentId: payment.id,
+      number: await takeNumber(tx.db, "RC", now),
+      streamId: bill.streamId,
+      zoneId: bill.zoneId,
+      payerName: "Mary Wanjiku",
+      balanceAfterCents: bill.balanceCents,
+      issuedAt: now,
+    });
+  });
+}
+
+/** Records a prompt that the payer has not answered. */
+export async function recordLivePrompt(county: TestCounty, billId: string, phone = "254712345678") {
+  await county.db.insert(payments).values({
+    billId,
+    phone,
+    collectorId: county.collector.id,
+    channel: "prompt",
+    amountCents: 100,
+    status: "pending",
+    createdAt: county.clock.now(),
   });
 }

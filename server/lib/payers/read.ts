@@ -1,5 +1,5 @@
 import { nairobiDay, type Payer, type PayerDetail, sumOf } from "@county-revenue/core";
-import { and, eq, inArray, type SQL, sql } from "drizzle-orm";
+import { and, eq, inArray, isNull, type SQL, sql } from "drizzle-orm";
 import { inActorZones } from "@/lib/auth/scope";
 import { hasStatus, isOwing } from "@/lib/bills/views";
 import { foundRow } from "@/lib/db/database";
@@ -69,7 +69,9 @@ export async function getPayer(services: StaffServices, payerId: string): Promis
     .select({ streamId: streams.id, streamName: streams.name, ...debtColumns(services) })
     .from(bills)
     .innerJoin(streams, eq(streams.id, bills.streamId))
-    .where(and(eq(bills.payerId, payer.id), inActorZones(services.actor, bills.zoneId)))
+    .where(
+      and(eq(bills.payerId, payer.id), isNull(bills.cancelledAt), inActorZones(services.actor, bills.zoneId)),
+    )
     .groupBy(streams.id)
     .orderBy(streams.name);
   const debt = {

@@ -11,7 +11,7 @@ import {
   uniqueIndex,
   uuid,
 } from "drizzle-orm/pg-core";
-import { cents, instant, nairobiDayOf, position, primaryId } from "./columns";
+import { cents, instant, nairobiDayOf, position, primaryId, searchKey } from "./columns";
 import { penaltyRules, streams, users, zones } from "./county";
 
 export const payers = pgTable(
@@ -20,11 +20,11 @@ export const payers = pgTable(
     id: primaryId(),
     name: text().notNull(),
     /** `matchKey` of the name. */
-    nameKey: text().notNull(),
-    phone: text().notNull(),
+    nameKey: searchKey().notNull(),
+    phone: searchKey().notNull(),
     idNumber: text(),
     /** `matchKey` of the ID number. */
-    idNumberKey: text(),
+    idNumberKey: searchKey(),
     zoneId: uuid()
       .notNull()
       .references(() => zones.id),
@@ -36,7 +36,11 @@ export const payers = pgTable(
   },
   (payer) => [
     uniqueIndex("payers_identity").on(payer.phone, payer.zoneId, payer.idNumberKey),
-    index("payers_id_number").on(payer.idNumberKey),
+    // Each search reads one of these in order, and stops when its page is full.
+    index("payers_by_phone").on(payer.phone, payer.id, payer.zoneId),
+    index("payers_by_id_number").on(payer.idNumberKey, payer.id, payer.zoneId),
+    index("payers_by_name").on(payer.nameKey, payer.id, payer.zoneId),
+    index("payers_by_zone").on(payer.zoneId, payer.nameKey, payer.id),
     index("payers_name_search").using("gin", payer.nameKey.op("gin_trgm_ops")),
     check("payers_phone", sql`${payer.phone} ~ '^254[17][0-9]{8}$'`),
   ],
@@ -71,7 +75,7 @@ export const bills = pgTable(
       .references(() => users.id),
     reference: text().notNull(),
     /** `matchKey` of the reference. */
-    referenceKey: text().notNull(),
+    referenceKey: searchKey().notNull(),
     note: text(),
     quantity: integer().notNull(),
     unitRateCents: cents().notNull(),
@@ -100,6 +104,7 @@ export const bills = pgTable(
     index("bills_zone").on(bill.zoneId, bill.position),
     index("bills_payer").on(bill.payerId, bill.position),
     index("bills_reference").on(bill.referenceKey.op("text_pattern_ops"), bill.createdOn),
+    index("bills_reference_payer").on(bill.referenceKey, bill.payerId, bill.zoneId),
     index("bills_collector").on(bill.collectorId, bill.streamId, bill.position),
     check(
       "bills_amount",

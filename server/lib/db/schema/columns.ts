@@ -1,5 +1,5 @@
 import { type SQL, sql } from "drizzle-orm";
-import { type AnyPgColumn, bigint, timestamp, uuid } from "drizzle-orm/pg-core";
+import { type AnyPgColumn, bigint, customType, timestamp, uuid } from "drizzle-orm/pg-core";
 
 /* eslint-disable @typescript-eslint/explicit-module-boundary-types -- a column builder's type is its definition */
 export const primaryId = () => uuid().primaryKey().defaultRandom();
@@ -7,6 +7,8 @@ export const cents = () => bigint({ mode: "number" });
 export const instant = () => timestamp({ withTimezone: true, precision: 3 });
 /** Order of insertion, for paging. Times can tie, and ids are random. */
 export const position = () => bigint({ mode: "number" }).generatedByDefaultAsIdentity();
+/** Compared byte by byte whatever the database's locale, so that one index serves both prefixes and order. */
+export const searchKey = customType<{ data: string }>({ dataType: () => 'text COLLATE "C"' });
 /* eslint-enable @typescript-eslint/explicit-module-boundary-types */
 
 export function nairobiDayOf(columnName: string): SQL {

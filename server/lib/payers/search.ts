@@ -1,0 +1,97 @@
+import {
+  nairobiDay,
+  type Page,
+  type ParsedInput,
+  parsePayerSearch,
+  type PayerMatch,
+  refuse,
+} from "@county-revenue/core";
+import { and, desc, eq, inArray, sql } from "drizzle-orm";
+import { inActorZones } from "@/lib/auth/scope";
+import { hasStatus } from "@/lib/bills/views";
+import { pager } from "@/lib/db/paging";
+import { bills, receipts } from "@/lib/db/schema";
+import type { StaffServices } from "@/lib/runtime/services";
+import { debtsOf, type PayerRow, toPayer } from "./read";
+import { type SearchPass, searchPasses } from "./searchPasses";
+
+/** A cursor is the number of a pass, then a dot, then the place within it, which is empty at its start. */
+const CURSOR = /^(\d)\.(.*)$/;
+
+/** Runs the passes in turn until the page is full, so that the cost follows the page and not the county. */
+async function findPayers(
+  passes: SearchPass[],
+  { cursor = "0.", limit }: { cursor?: string; limit: number },
+): Promise<Page<PayerRow>> {
+  const [, resumedPass, place] = CURSOR.exec(cursor) ?? [];
+  if (resumedPass === undefined) throw refuse("invalid_cursor");
+  const items: PayerRow[] = [];
+  for (const [index, pass] of passes.entries()) {
+    if (index < Number(resumedPass)) continue;
+    const room = limit - items.length;
+    const within = index === Number(resumedPass) && place ? place : undefined;
+    const paging = pager({ cursor: within, limit: room }, "asc", pass.keys);
+    const unseen = and(...passes.slice(0, index).map(({ finds }) => sql`(${finds}) is not true`));
+    const rows = await pass.read(paging, unseen);
+    const page = paging.page(
+      rows,
+      ({ key, payer }) => [key ?? "", payer.id],
+      ({ payer }) => payer,
+    );
+    items.push(...page.items);
+    if (rows.length > room) return { items, nextCursor: `${index}.${page.nextCursor ?? ""}` };
+  }
+  return { items, nextCursor: null };
+}
+
+/** Each payer's closest reference, and whether a bill for that very reference was paid off today. */
+async function matchedReferences(
+  { db, actor, clock }: StaffServices,
+  payerIds: string[],
+  key: string,
+): Promise<Map<string, PayerMatch["matchedReference"]>> {
+  const today = nairobiDay(clock.now());
+  const latestReceiptDay = db
+    .select({ day: sql`max(${receipts.issuedOn})` })
+    .from(receipts)
+    .where(eq(receipts.billId, bills.id));
+  const rows = await db
+    .selectDistinctOn([bills.payerId], {
+      payerId: bills.payerId,
+      reference: sql<string>`(array_agg(${bills.reference} order by ${desc(bills.position)}))[1]`,
+      paidToday: sql<boolean>`bool_or(${hasStatus("paid", today)} and ${latestReceiptDay} = ${today}) is true`,
+    })
+    .from(bills)
+    .where(
+      and(
+        inArray(bills.payerId, payerIds),
+        // Not LIKE, which would tempt the planner into reading every bill with the prefix.
+        sql`left(${bills.referenceKey}, char_length(${key}::text)) = ${key}`,
+        inActorZones(actor, bills.zoneId),
+      ),
+    )
+    .groupBy(bills.payerId, bills.referenceKey)
+    .orderBy(bills.payerId, bills.referenceKey);
+  return new Map(rows.map(({ payerId, ...matched }) => [payerId, matched]));
+}
+
+export async function listPayers(
+  services: StaffServices,
+  { q, ...request }: ParsedInput<"listPayers">,
+): Promise<Page<PayerMatch>> {
+  const search = q ? parsePayerSearch(q) : null;
+  const { items, nextCursor } = await findPayers(searchPasses(services, search), request);
+  if (items.length === 0) return { items: [], nextCursor };
+  const payerIds = items.map((payer) => payer.id);
+  const [debts, references] = await Promise.all([
+    debtsOf(services, payerIds),
+    search && matchedReferences(services, payerIds, search.key),
+  ]);
+  return {
+    items: items.map((payer) => ({
+      ...toPayer(payer, debts.get(payer.id)),
+      matchedReference: references?.get(payer.id) ?? null,
+    })),
+    nextCursor,
+  };
+}

@@ -1,0 +1,89 @@
+import type { PayerSearch } from "@county-revenue/core";
+import { and, eq, exists, like, lt, notExists, type SQL, sql } from "drizzle-orm";
+import { alias } from "drizzle-orm/pg-core";
+import { inActorZones } from "@/lib/auth/scope";
+import type { Pager, SortKey } from "@/lib/db/paging";
+import { bills, payers } from "@/lib/db/schema";
+import type { StaffServices } from "@/lib/runtime/services";
+import type { PayerRow } from "./read";
+
+/** One way in which a payer can match, read in the order of an index. */
+export interface SearchPass {
+  keys: SortKey[];
+  /** True of the payers that this pass finds, so that later passes can leave them out. */
+  finds: SQL;
+  read(paging: Pager, unseen: SQL | undefined): Promise<{ payer: PayerRow; key: string | null }[]>;
+}
+
+type KeyColumn = typeof payers.nameKey | typeof payers.idNumberKey | typeof payers.phone;
+
+function payerPass({ db, actor }: StaffServices, key: KeyColumn, finds: SQL): SearchPass {
+  return {
+    keys: [
+      [key, "text"],
+      [payers.id, "id"],
+    ],
+    finds,
+    read: (paging, unseen) =>
+      db
+        .select({ payer: payers, key })
+        .from(payers)
+        .where(and(finds, unseen, inActorZones(actor, payers.zoneId), paging.after))
+        .orderBy(...paging.orderBy)
+        .limit(paging.limit),
+  };
+}
+
+/** Finds each payer once, under the first of their references that starts with the key. */
+function referencePass({ db, actor }: StaffServices, key: string): SearchPass {
+  const other = alias(bills, "other");
+  const matching = (bill: typeof bills | typeof other): SQL | undefined =>
+    and(like(bill.referenceKey, `${key}%`), inActorZones(actor, bill.zoneId));
+  // `offset 0` keeps this a look-up by payer, where the planner might read every bill that matches.
+  const ofPayer = (where?: SQL): SQL =>
+    sql`(select from ${bills} other where ${and(eq(other.payerId, payers.id), matching(other), where)} offset 0)`;
+  return {
+    keys: [
+      [bills.referenceKey, "text"],
+      [bills.payerId, "id"],
+    ],
+    finds: exists(ofPayer()),
+    read(paging, unseen) {
+      const references = db
+        .selectDistinct({ key: bills.referenceKey, payerId: bills.payerId })
+        .from(bills)
+        .where(and(matching(bills), paging.after))
+        .orderBy(...paging.orderBy)
+        .as("matched");
+      const isFirst = notExists(ofPayer(lt(other.referenceKey, references.key)));
+      return db
+        .select({ payer: payers, key: references.key })
+        .from(references)
+        .innerJoin(payers, eq(payers.id, references.payerId))
+        .where(and(isFirst, unseen, inActorZones(actor, payers.zoneId)))
+        .orderBy(references.key, references.payerId)
+        .limit(paging.limit);
+    },
+  };
+}
+
+/** The likeliest meaning first. Keys hold only letters and digits, so nothing typed acts as a wildcard. */
+export function searchPasses(services: StaffServices, search: PayerSearch | null): SearchPass[] {
+  if (!search) return [payerPass(services, payers.nameKey, sql`true`)];
+  const { key, words, phonePrefix } = search;
+  if (!key) return [];
+  const starting = (column: KeyColumn, prefix: string): SearchPass =>
+    payerPass(services, column, like(column, `${prefix}%`));
+  const hasEveryWord = sql.join(
+    words.map((word) => like(payers.nameKey, `%${word}%`)),
+    sql` and `,
+  );
+
+  const names = [starting(payers.nameKey, key), payerPass(services, payers.nameKey, hasEveryWord)];
+  const numbers = [
+    ...(phonePrefix ? [starting(payers.phone, phonePrefix)] : []),
+    referencePass(services, key),
+    starting(payers.idNumberKey, key),
+  ];
+  return /\d/.test(key) ? [...numbers, ...names] : [...names, ...numbers];
+}
