@@ -4,6 +4,7 @@ import type { Logger } from "pino";
 import type { Database, Db } from "@/lib/db/database";
 import type { MessageGateway } from "@/lib/gateways/messages";
 import type { MpesaGateway } from "@/lib/gateways/mpesa/gateway";
+import type { Sandbox } from "@/lib/sandbox/sandbox";
 import { type Background, createBackground } from "./background";
 
 /** What request handlers need to know of the settings. */
@@ -23,6 +24,8 @@ export interface ServiceParts {
   mpesa: MpesaGateway;
   sms: MessageGateway;
   mail: MessageGateway;
+  /** Only the demo has one. */
+  sandbox?: Sandbox;
 }
 
 /** Everything outside the domain code, passed to it as its first argument. */
