@@ -1,12 +1,22 @@
 import { createInstance } from "i18next";
 import { initReactI18next } from "react-i18next";
 
+import { admin } from "./admin";
+import { bills } from "./bills";
 import { common } from "./common";
+import { payers } from "./payers";
+import { profile } from "./profile";
 import { signIn } from "./signIn";
+import { sync } from "./sync";
 
 /** One file for each area. Refusals and validation messages are core's, and are shown as they are. */
 const english = {
+  admin,
+  bills,
   common,
+  payers,
+  profile,
+  sync,
   signIn,
 };
 

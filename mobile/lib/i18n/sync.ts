@@ -1,0 +1,47 @@
+export const sync = {
+  savedOnPhone: "Saved on this phone. It will sync by itself.",
+  merged: "This payer was already registered.",
+  storageFull: "Not saved: the phone's storage is full. Free some space, then save again.",
+  needsAttention: "Needs attention",
+  refusedToast: "The server refused something that you saved.",
+  review: "Review",
+  heldNotice: "The server did not accept this. It is kept on your phone until you fix or discard it.",
+  waitsForSync: "Available once this has synced.",
+  fromCopy: "Showing what is saved on this phone.",
+  fromCopyAt: "Showing what is saved on this phone, downloaded {{at}}.",
+  foreign_one: "Another user has {{count}} unsynced item on this phone. It syncs when they sign in.",
+  foreign_other:
+    "Another user has {{count}} unsynced items on this phone. They sync when that user signs in.",
+  unreadable_one:
+    "{{count}} saved item cannot be read by this version of the app. It is kept: update the app.",
+  unreadable_other:
+    "{{count}} saved items cannot be read by this version of the app. They are kept: update the app.",
+  title: "Sync",
+  status: "Status",
+  states: {
+    synced: "All synced",
+    syncing: "Syncing…",
+    offline: "Offline",
+    paused: "Paused",
+    held: "Needs attention",
+  },
+  count: "Waiting to sync",
+  downloaded: "Offline copy",
+  notDownloaded: "Not downloaded yet",
+  syncNow: "Sync now",
+  types: {
+    payer: { create: "New payer", update: "Payer edit" },
+    bill: { create: "New bill" },
+    penalty: { create: "Penalty" },
+  },
+  dependant: "Waits for an earlier item in this list.",
+  fix: "Fix",
+  discard: {
+    action: "Discard",
+    confirm: "Discard for good",
+    title: "Discard this item?",
+    message: "It never reached the server, and will be deleted from this phone.",
+    withOthers_one: "It will be deleted from this phone, with {{count}} item that depends on it.",
+    withOthers_other: "It will be deleted from this phone, with {{count}} items that depend on it.",
+  },
+} as const;

@@ -1,0 +1,64 @@
+import { ApiError, isOperationType } from "@county-revenue/core";
+import AsyncStorage from "@react-native-async-storage/async-storage";
+
+import { i18n } from "@/lib/i18n";
+import type { Entry } from "./changes";
+import { evictCaches, keysUnder, ownerKey, type Owner } from "./userCache";
+
+/** Phones hold queues across upgrades: a release that changes the format must still read this one. */
+const FORMAT_VERSION = 1;
+const QUEUE_PREFIX = "queue:";
+const POSITION_DIGITS = 10;
+
+export type StoredQueue = {
+  entries: Entry[];
+  /** Damaged, or written by a later release. They are left as they are. */
+  unreadable: number;
+  /** Entries of other users or servers. */
+  foreign: number;
+  nextPosition: number;
+};
+
+/** The id keeps two browser tabs that reach the same position from overwriting each other. */
+export function entryKey(owner: Owner, position: number, id: string): string {
+  return `${QUEUE_PREFIX}${ownerKey(owner)}${String(position).padStart(POSITION_DIGITS, "0")}:${id}`;
+}
+
+function readEntry(key: string, text: string | null): Entry[] {
+  try {
+    const { version, ...entry } = JSON.parse(text ?? "") as Entry & { version: unknown };
+    return version === FORMAT_VERSION && isOperationType(entry.type) ? [{ ...entry, key }] : [];
+  } catch {
+    return [];
+  }
+}
+
+export async function readQueue(owner: Owner): Promise<StoredQueue> {
+  const prefix = QUEUE_PREFIX + ownerKey(owner);
+  const everyones = await keysUnder(QUEUE_PREFIX);
+  const keys = everyones.filter((key) => key.startsWith(prefix)).sort();
+  const texts = new Map(await AsyncStorage.multiGet(keys));
+  const entries = keys.flatMap((key) => readEntry(key, texts.get(key) ?? null));
+  const lastPosition = Number.parseInt(keys.at(-1)?.slice(prefix.length) ?? "", 10) || 0;
+  return {
+    entries,
+    unreadable: keys.length - entries.length,
+    foreign: everyones.length - keys.length,
+    nextPosition: lastPosition + 1,
+  };
+}
+
+/** Gives up the cache for room before it gives up the entry. */
+export async function writeEntry({ key, ...entry }: Entry): Promise<void> {
+  const write = (): Promise<void> =>
+    AsyncStorage.setItem(key, JSON.stringify({ version: FORMAT_VERSION, ...entry }));
+  try {
+    await write().catch(() => evictCaches().then(write));
+  } catch {
+    throw new ApiError(0, "storage_full", i18n.t("sync.storageFull"));
+  }
+}
+
+export async function removeEntries(entries: readonly Entry[]): Promise<void> {
+  if (entries.length > 0) await AsyncStorage.multiRemove(entries.map((entry) => entry.key));
+}

@@ -1,0 +1,32 @@
+import { isRefusal, type BillDetail, type Payer, type PayerDetail } from "@county-revenue/core";
+import type { UseQueryResult } from "@tanstack/react-query";
+
+import { useLocal } from "@/context/OfflineContext";
+import { useApiQuery } from "@/lib/hooks/useApiQuery";
+import type { KeptBill } from "./localCopy";
+import { currentId, findBill, findPayer, isUnsynced, viewBill, withEdits } from "./views";
+
+/** The record is undefined while there is nothing to show, and then `query` says why. */
+type Found<Item, Answer> = { record: Item | undefined; unsynced: boolean; query: UseQueryResult<Answer> };
+
+/** A record that the server now withholds, as after a change of zones, must not be shown from the copy. */
+function isWithheld(query: UseQueryResult): boolean {
+  return isRefusal(query.error) && query.error.status === 404;
+}
+
+export function useBill(billId: string): Found<KeptBill, BillDetail> {
+  const local = useLocal();
+  const unsynced = isUnsynced(local, billId);
+  const query = useApiQuery("getBill", { billId }, { enabled: !unsynced });
+  const found = isWithheld(query) ? undefined : (findBill(local, billId) ?? query.data);
+  return { record: found && viewBill(local, found), unsynced, query };
+}
+
+export function usePayer(payerId = ""): Found<Payer, PayerDetail> {
+  const local = useLocal();
+  const unsynced = isUnsynced(local, payerId);
+  const input = { payerId: currentId(local, payerId) };
+  const query = useApiQuery("getPayer", input, { enabled: payerId !== "" && !unsynced });
+  const found = isWithheld(query) ? undefined : (findPayer(local, payerId) ?? query.data);
+  return { record: found && withEdits(local, found), unsynced, query };
+}
