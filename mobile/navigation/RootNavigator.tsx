@@ -4,8 +4,10 @@ import { useTranslation } from "react-i18next";
 
 import { ChromeContext, ConfirmProvider, ToastProvider } from "@/components/Shared";
 import { SignInScreen } from "@/components/SignInScreen";
+import { OfflineProvider } from "@/context/OfflineContext";
 import { QueryProvider } from "@/context/QueryProvider";
 import { useCounty, useOnline, useSessionState } from "@/context/SessionContext";
+import { BackgroundSync } from "@/lib/offline/BackgroundSync";
 import { useTheme } from "@/lib/theme";
 import { navigationRef } from "./navigationRef";
 import { SignedInStack } from "./SignedInStack";
@@ -38,7 +40,10 @@ export function RootNavigator(): ReactNode {
               documentTitle={{ formatter: () => t("common.appName") }}
             >
               {user ? (
-                <SignedInStack />
+                <OfflineProvider>
+                  <BackgroundSync />
+                  <SignedInStack />
+                </OfflineProvider>
               ) : (
                 <Stack.Navigator screenOptions={stackOptions}>
                   <Stack.Screen name="SignIn" component={SignInScreen} />

@@ -1,5 +1,17 @@
 import type { ReactNode } from "react";
 
+import { AddPenaltyScreen } from "@/components/AddPenaltyScreen";
+import { AuditLogScreen } from "@/components/AuditLogScreen";
+import { BillDetailScreen } from "@/components/BillDetailScreen";
+import { BillListScreen } from "@/components/BillListScreen";
+import { NewBillScreen } from "@/components/NewBillScreen";
+import { PayerDetailScreen } from "@/components/PayerDetailScreen";
+import { PayerFormScreen } from "@/components/PayerFormScreen";
+import { PenaltyRulesScreen } from "@/components/PenaltyRulesScreen";
+import { SearchPayerScreen } from "@/components/SearchPayerScreen";
+import { StreamsScreen } from "@/components/StreamsScreen";
+import { UsersScreen } from "@/components/UsersScreen";
+import { ZonesScreen } from "@/components/ZonesScreen";
 import { useSession } from "@/context/SessionContext";
 import { Stack, stackOptions } from "./stack";
 import { Tabs } from "./Tabs";
@@ -12,6 +24,13 @@ export function SignedInStack(): ReactNode {
       <Stack.Screen name="Tabs" component={Tabs} />
 
       {/* Payers and bills */}
+      <Stack.Screen name="SearchPayer" component={SearchPayerScreen} />
+      <Stack.Screen name="PayerForm" component={PayerFormScreen} />
+      <Stack.Screen name="PayerDetail" component={PayerDetailScreen} />
+      <Stack.Screen name="NewBill" component={NewBillScreen} />
+      <Stack.Screen name="BillDetail" component={BillDetailScreen} />
+      <Stack.Screen name="BillList" component={BillListScreen} />
+      <Stack.Screen name="AddPenalty" component={AddPenaltyScreen} />
 
       {/* Payments and receipts */}
 
@@ -20,6 +39,11 @@ export function SignedInStack(): ReactNode {
           {/* Review and statements */}
 
           {/* Admin */}
+          <Stack.Screen name="Streams" component={StreamsScreen} />
+          <Stack.Screen name="PenaltyRules" component={PenaltyRulesScreen} />
+          <Stack.Screen name="Zones" component={ZonesScreen} />
+          <Stack.Screen name="Users" component={UsersScreen} />
+          <Stack.Screen name="AuditLog" component={AuditLogScreen} />
         </>
       )}
     </Stack.Navigator>

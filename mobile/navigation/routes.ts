@@ -8,15 +8,21 @@ export type StackParams = {
   SignIn: undefined;
   Tabs: NavigatorScreenParams<TabParams> | undefined;
 
+  // `fix` is the key of a queue entry that the server refused, which the form opens to put right.
   SearchPayer: undefined;
   PayerForm:
-    | { payerId?: string; prefill?: Partial<Pick<Payer, "name" | "phone" | "idNumber">>; then?: "newBill" }
+    | {
+        payerId?: string;
+        prefill?: Partial<Pick<Payer, "name" | "phone" | "idNumber">>;
+        then?: "newBill";
+        fix?: string;
+      }
     | undefined;
   PayerDetail: { payerId: string };
-  NewBill: { payerId?: string } | undefined;
+  NewBill: { payerId?: string; fix?: string } | undefined;
   BillDetail: { billId: string };
-  BillList: { status?: BillStatus } | undefined;
-  AddPenalty: { billId: string };
+  BillList: { status?: BillStatus; payerId?: string } | undefined;
+  AddPenalty: { billId: string; fix?: string };
 
   CollectPayment: { billId: string; phone?: string; paymentId?: string };
   QuickPay: undefined;

@@ -1,9 +1,57 @@
+import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Screen } from "@/components/Shared";
+import { Notice, RowGroup, Screen, SettingsRow } from "@/components/Shared";
+import { useLocal } from "@/context/OfflineContext";
+
+const GROUPS = [
+  {
+    name: "billing",
+    rows: [
+      ["streams", "pricetags-outline", "Streams"],
+      ["rules", "alarm-outline", "PenaltyRules"],
+    ],
+  },
+  {
+    name: "people",
+    rows: [
+      ["users", "people-outline", "Users"],
+      ["zones", "map-outline", "Zones"],
+    ],
+  },
+  {
+    name: "records",
+    rows: [
+      ["review", "flag-outline", "ReviewList"],
+      ["statement", "document-attach-outline", "StatementImport"],
+      ["audit", "time-outline", "AuditLog"],
+    ],
+  },
+] as const;
 
 export function AdminScreen(): ReactNode {
   const { t } = useTranslation();
-  return <Screen title={t("common.tabs.Admin")} />;
+  const navigation = useNavigation();
+  const { catalog } = useLocal().copy;
+  return (
+    <Screen title={t("common.tabs.Admin")}>
+      {catalog?.streams.length === 0 && (
+        <Notice title={t("admin.streams.none")} message={t("admin.streams.noneHint")} />
+      )}
+      {GROUPS.map(({ name, rows }) => (
+        <RowGroup key={name} title={t(`admin.groups.${name}`)}>
+          {rows.map(([area, icon, screen]) => (
+            <SettingsRow
+              key={area}
+              icon={icon}
+              title={t(`admin.${area}.title`)}
+              subtitle={t(`admin.${area}.about`)}
+              onPress={() => navigation.navigate(screen)}
+            />
+          ))}
+        </RowGroup>
+      ))}
+    </Screen>
+  );
 }

@@ -8,6 +8,7 @@ export { DateField } from "./Field/DateField";
 export { Field, SearchField } from "./Field/Field";
 export { FieldFrame } from "./Field/FieldFrame";
 export { PickerField, PickerSheet, type Option } from "./Field/PickerField";
+export { SwitchField } from "./Field/SwitchField";
 export { Icon, type IconName } from "./Icon";
 export { IconButton } from "./IconButton";
 export { Column, CornerCircle, Divided, Divider, Row } from "./Layout";

@@ -1,0 +1,37 @@
+import { formatDateTime } from "@county-revenue/core";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { EmptyState, PagedList, Screen, Text } from "@/components/Shared";
+import { useAdminList } from "@/lib/hooks/useAdminList";
+import { useStyles } from "./style";
+
+/** `bill.cancel` reads as "Bill · cancel". */
+function inWords(action: string): string {
+  const words = action.replaceAll(".", " · ").replaceAll("_", " ");
+  return words.charAt(0).toUpperCase() + words.slice(1);
+}
+
+export function AuditLogScreen(): ReactNode {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  return (
+    <Screen title={t("admin.audit.title")} scroll={false}>
+      <PagedList
+        list={useAdminList("listAuditEntries")}
+        keyOf={(entry) => entry.id}
+        renderItem={({ action, detail, actorName, at }) => (
+          <View style={styles.entry}>
+            <Text variant="strong">{inWords(action)}</Text>
+            {detail ? <Text selectable>{detail}</Text> : null}
+            <Text variant="small" tone="neutral">
+              {`${actorName ?? t("admin.audit.server")} · ${formatDateTime(at)}`}
+            </Text>
+          </View>
+        )}
+        empty={<EmptyState icon="time-outline" title={t("admin.audit.none")} />}
+      />
+    </Screen>
+  );
+}

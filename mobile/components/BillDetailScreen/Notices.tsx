@@ -1,0 +1,66 @@
+import {
+  formatDateTime,
+  formatKes,
+  formatPercent,
+  formatPhone,
+  isLive,
+  type Bill,
+} from "@county-revenue/core";
+import { useNavigation } from "@react-navigation/native";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { Notice } from "@/components/Shared";
+import type { BillController } from "@/lib/hooks/useBillDetailController";
+
+/** What the user should know, or could do, before collecting. */
+export function Notices({ bill, page }: { bill: Bill; page: BillController }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const prompt = page.openPrompt;
+  return (
+    <>
+      <Notice tone="bad" message={page.error} />
+      {bill.cancelledAt ? (
+        <Notice
+          tone="neutral"
+          message={[
+            t("bills.detail.cancelledOn", { at: formatDateTime(bill.cancelledAt) }),
+            bill.cancelReason,
+          ]
+            .filter(Boolean)
+            .join("\n")}
+        />
+      ) : null}
+      {prompt && (
+        <Notice
+          tone="warning"
+          icon="hourglass-outline"
+          message={t(isLive(prompt.status) ? "bills.detail.livePrompt" : "bills.detail.unknownPrompt", {
+            amount: formatKes(prompt.amountCents),
+            phone: formatPhone(prompt.phone),
+          })}
+          action={{
+            label: t("bills.detail.openPrompt"),
+            onPress: () => navigation.navigate("CollectPayment", { billId: bill.id, paymentId: prompt.id }),
+          }}
+        />
+      )}
+      {page.proposals.map((proposal) => {
+        const amount = formatKes(proposal.amountCents);
+        return (
+          <Notice
+            key={proposal.ruleId}
+            title={t("bills.penalty.proposed")}
+            message={
+              proposal.basisPoints === null
+                ? t("bills.penalty.proposedFlat", { amount })
+                : t("bills.penalty.proposedPercent", { amount, percent: formatPercent(proposal.basisPoints) })
+            }
+            action={{ label: t("bills.penalty.apply"), onPress: () => page.applyProposal(proposal) }}
+          />
+        );
+      })}
+    </>
+  );
+}

@@ -1,0 +1,39 @@
+import { formatDateTime, formatKes, formatPhone, isUnresolved, type Payment } from "@county-revenue/core";
+import { useNavigation } from "@react-navigation/native";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { ListRow, RowGroup, StatusPill } from "@/components/Shared";
+
+export function Payments({ payments }: { payments: Payment[] }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  if (payments.length === 0) return null;
+
+  function open({ id, billId, receiptId }: Payment): void {
+    if (receiptId) navigation.navigate("Receipt", { receiptId });
+    else navigation.navigate("CollectPayment", { billId, paymentId: id });
+  }
+
+  return (
+    <RowGroup title={t("bills.detail.payments")}>
+      {[...payments].reverse().map((payment) => {
+        const { status } = payment;
+        const tone = status === "success" ? "good" : isUnresolved(status) ? "warning" : "neutral";
+        return (
+          <ListRow
+            key={payment.id}
+            icon="phone-portrait-outline"
+            tone={tone}
+            title={payment.transactionCode ?? formatPhone(payment.phone)}
+            subtitle={[formatDateTime(payment.createdAt), payment.failureReason].filter(Boolean).join("\n")}
+            value={formatKes(payment.amountCents)}
+            valueTone={status === "success" ? undefined : "neutral"}
+            trailing={<StatusPill tone={tone} label={t(`bills.paymentStatuses.${status}`)} />}
+            onPress={tone === "neutral" ? undefined : () => open(payment)}
+          />
+        );
+      })}
+    </RowGroup>
+  );
+}

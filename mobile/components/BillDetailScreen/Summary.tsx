@@ -1,0 +1,108 @@
+import { formatDateTime, formatDay, formatKes, type Bill } from "@county-revenue/core";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { BillStatusPill, SyncPill } from "@/components/Records/Marks";
+import { DetailRow, IconButton, ProgressBar, Row, RowGroup, Text, useToast } from "@/components/Shared";
+import { useSession } from "@/context/SessionContext";
+import { copyText } from "@/lib/device/clipboard";
+import { useStyles } from "./style";
+
+/** The longest amount that fits a narrow phone at the hero's size. */
+const HERO_LENGTH = 14;
+
+export function Hero({ bill }: { bill: Bill }): ReactNode {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const balance = formatKes(bill.balanceCents);
+  const totalCents = bill.amountCents + bill.penaltyCents;
+  return (
+    <View style={styles.hero}>
+      <Text variant="label" tone="neutral">
+        {t("bills.detail.balance")}
+      </Text>
+      <Text variant={balance.length > HERO_LENGTH ? "display" : "hero"} centered testID="balance">
+        {balance}
+      </Text>
+      <Text tone="neutral" centered>
+        {`${bill.streamName} · ${bill.reference}`}
+      </Text>
+      <Row wrap style={styles.marks} testID="bill-status">
+        <BillStatusPill status={bill.status} />
+        <SyncPill recordId={bill.id} />
+      </Row>
+      {bill.paidCents > 0 && bill.balanceCents > 0 && (
+        <View style={styles.progress}>
+          <ProgressBar fraction={bill.paidCents / totalCents} tone="good" />
+          <Text variant="caption" tone="neutral" centered>
+            {t("bills.paidOf", { paid: formatKes(bill.paidCents), total: formatKes(totalCents) })}
+          </Text>
+        </View>
+      )}
+    </View>
+  );
+}
+
+export function Lines({ bill }: { bill: Bill }): ReactNode {
+  const { t } = useTranslation();
+  const quantity = t(`bills.units.${bill.unit}`, { count: bill.quantity });
+  return (
+    <RowGroup title={t("bills.detail.lines")}>
+      <DetailRow
+        label={t("bills.line", { quantity, rate: formatKes(bill.unitRateCents) })}
+        value={formatKes(bill.amountCents)}
+      />
+      {bill.penaltyCents > 0 && (
+        <DetailRow label={t("bills.detail.penalties")} value={formatKes(bill.penaltyCents)} />
+      )}
+      {bill.penaltyCents > 0 && (
+        <DetailRow label={t("bills.form.total")} value={formatKes(bill.amountCents + bill.penaltyCents)} />
+      )}
+      {bill.paidCents > 0 && (
+        <DetailRow label={t("bills.detail.paid")} tone="good" value={formatKes(bill.paidCents)} />
+      )}
+      <DetailRow
+        label={t("bills.form.dueDate")}
+        tone={bill.status === "overdue" ? "bad" : undefined}
+        value={formatDay(bill.dueDate)}
+      />
+    </RowGroup>
+  );
+}
+
+export function Paybill({ payCode }: { payCode: string }): ReactNode {
+  const { t } = useTranslation();
+  const toast = useToast();
+  const { county } = useSession();
+  async function copy(): Promise<void> {
+    if (await copyText(payCode)) toast({ message: t("common.copied") });
+  }
+  return (
+    <RowGroup title={t("bills.detail.paybill")}>
+      <DetailRow label={t("bills.detail.paybillNumber")} value={county.paybillNumber} />
+      <DetailRow label={t("bills.detail.payCode")} value={payCode}>
+        <IconButton
+          plain
+          icon="copy-outline"
+          tone="accent"
+          label={t("bills.detail.copyPayCode")}
+          onPress={copy}
+        />
+      </DetailRow>
+    </RowGroup>
+  );
+}
+
+export function About({ bill }: { bill: Bill }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <RowGroup title={t("bills.detail.about")}>
+      <DetailRow label={t("bills.detail.created")} value={formatDateTime(bill.createdAt)} />
+      {bill.graceDays > 0 && (
+        <DetailRow label={t("bills.detail.grace")} value={t("bills.units.day", { count: bill.graceDays })} />
+      )}
+      {bill.note ? <DetailRow label={t("bills.form.note")} value={bill.note} /> : null}
+    </RowGroup>
+  );
+}

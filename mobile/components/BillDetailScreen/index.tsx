@@ -1,0 +1,71 @@
+import { formatPhone, isLive } from "@county-revenue/core";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { CopyNotice, HeldNotice } from "@/components/Records/Marks";
+import { Button, Card, Icon, ListRow, QueryState, Screen } from "@/components/Shared";
+import { useBillDetailController } from "@/lib/hooks/useBillDetailController";
+import type { ScreenProps } from "@/navigation/routes";
+import { Actions } from "./Actions";
+import { CancelBill } from "./CancelBill";
+import { Notices } from "./Notices";
+import { Payments } from "./Payments";
+import { Penalties } from "./Penalties";
+import { useStyles } from "./style";
+import { About, Hero, Lines, Paybill } from "./Summary";
+
+export function BillDetailScreen({ route, navigation }: ScreenProps<"BillDetail">): ReactNode {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const { billId } = route.params;
+  const page = useBillDetailController(billId);
+  const { bill, query, unsynced, openPrompt, collectBlocked } = page;
+  if (!bill) {
+    return (
+      <Screen title={t("bills.detail.title")}>
+        <QueryState query={query} />
+      </Screen>
+    );
+  }
+
+  const owing = bill.balanceCents > 0;
+  const paymentId = openPrompt && isLive(openPrompt.status) ? openPrompt.id : undefined;
+  const footer = owing && (
+    <Button
+      grow={1}
+      icon="phone-portrait-outline"
+      label={t("bills.detail.collect")}
+      disabled={Boolean(collectBlocked)}
+      disabledHint={collectBlocked}
+      onPress={() => navigation.navigate("CollectPayment", { billId, paymentId })}
+    />
+  );
+
+  return (
+    <Screen
+      title={bill.number || t("bills.detail.title")}
+      onRefresh={unsynced ? undefined : query.refetch}
+      footer={footer}
+    >
+      <HeldNotice recordId={billId} />
+      {!unsynced && <CopyNotice error={query.error} onRetry={query.refetch} />}
+      <Hero bill={bill} />
+      <Actions bill={bill} page={page} />
+      <Notices bill={bill} page={page} />
+      <Card style={styles.payer}>
+        <ListRow
+          title={bill.payerName}
+          subtitle={formatPhone(bill.payerPhone)}
+          trailing={<Icon name="chevron-forward" size={18} tone="neutral" />}
+          onPress={() => navigation.navigate("PayerDetail", { payerId: bill.payerId }, { pop: true })}
+        />
+      </Card>
+      <Lines bill={bill} />
+      <Penalties penalties={bill.penalties ?? []} page={page} />
+      <Payments payments={bill.payments ?? []} />
+      {owing && !bill.localOnly && <Paybill payCode={bill.payCode} />}
+      <About bill={bill} />
+      {page.canCancel && <CancelBill page={page} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,70 @@
+import { formatDateTime, formatKes, formatPhone } from "@county-revenue/core";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { Button, ButtonRow, Column, RowGroup, Text } from "@/components/Shared";
+import type { ProfileController } from "@/lib/hooks/useProfileController";
+import type { Entry } from "@/lib/offline/changes";
+import { useStyles } from "./style";
+
+function describe(entry: Entry): string[] {
+  switch (entry.type) {
+    case "payer.create":
+    case "payer.update":
+      return [entry.record.name, formatPhone(entry.record.phone)];
+    case "bill.create":
+      return [entry.record.payerName, entry.record.reference, formatKes(entry.record.amountCents)];
+    case "penalty.create":
+      return [entry.bill.payerName, entry.bill.reference, formatKes(entry.record.amountCents)];
+  }
+}
+
+export function NeedsAttention({ page }: { page: ProfileController }): ReactNode {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  if (page.queue.held.length === 0) return null;
+  return (
+    <RowGroup title={t("sync.needsAttention")}>
+      {page.queue.held.map((entry) => (
+        <Column key={entry.key} style={styles.entry} testID="held-entry">
+          <Column gap={2}>
+            <Text variant="caption" tone="neutral">
+              {`${t(`sync.types.${entry.type}`)} · ${formatDateTime(entry.savedAt)}`}
+            </Text>
+            <Text variant="strong">{describe(entry).join(" · ")}</Text>
+            <Text tone={entry.refusal ? "bad" : "neutral"}>
+              {entry.refusal?.message ?? t("sync.dependant")}
+            </Text>
+          </Column>
+          <ButtonRow>
+            {entry.refusal && (
+              <>
+                <Button
+                  compact
+                  grow={1}
+                  variant="secondary"
+                  label={t("sync.fix")}
+                  onPress={() => page.fix(entry)}
+                />
+                <Button
+                  compact
+                  grow={1}
+                  variant="secondary"
+                  label={t("common.retry")}
+                  onPress={() => page.retry(entry)}
+                />
+              </>
+            )}
+            <Button
+              compact
+              grow={entry.refusal && 1}
+              variant="danger"
+              label={t("sync.discard.action")}
+              onPress={() => page.discard(entry)}
+            />
+          </ButtonRow>
+        </Column>
+      ))}
+    </RowGroup>
+  );
+}

@@ -1,0 +1,53 @@
+import { formatDay, formatKes, type Bill } from "@county-revenue/core";
+import { useNavigation } from "@react-navigation/native";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { Card, Column, ProgressBar, Row, Text } from "@/components/Shared";
+import { BILL_TONES, BillStatusPill, SyncPill } from "./Marks";
+import { useStyles } from "./style";
+
+/** `showPayer` is for a list of several payers' bills. */
+export function BillCard({ bill, showPayer }: { bill: Bill; showPayer?: boolean }): ReactNode {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const totalCents = bill.amountCents + bill.penaltyCents;
+  const closed = bill.status === "paid" || bill.status === "cancelled";
+  const subject = [showPayer && bill.streamName, bill.reference].filter(Boolean).join(" · ");
+  return (
+    <Card
+      stripe={BILL_TONES[bill.status]}
+      onPress={() => navigation.navigate("BillDetail", { billId: bill.id })}
+    >
+      <Row style={styles.top}>
+        <Column gap={2} style={styles.fill}>
+          <Text variant="strong">{showPayer ? bill.payerName : bill.streamName}</Text>
+          <Text variant="small" tone="neutral">
+            {subject}
+          </Text>
+        </Column>
+        <Text variant="amount" tone={closed ? "neutral" : undefined}>
+          {formatKes(closed ? totalCents : bill.balanceCents)}
+        </Text>
+      </Row>
+      {!closed && bill.paidCents > 0 && (
+        <Column gap={6}>
+          <ProgressBar fraction={bill.paidCents / totalCents} tone="good" />
+          <Text variant="caption" tone="neutral">
+            {t("bills.paidOf", { paid: formatKes(bill.paidCents), total: formatKes(totalCents) })}
+          </Text>
+        </Column>
+      )}
+      <Row wrap spread>
+        <Row wrap>
+          <BillStatusPill status={bill.status} />
+          <SyncPill recordId={bill.id} />
+        </Row>
+        <Text variant="caption" tone="neutral">
+          {closed ? bill.number : t("bills.due", { day: formatDay(bill.dueDate) })}
+        </Text>
+      </Row>
+    </Card>
+  );
+}

@@ -1,0 +1,110 @@
+import { formatKes, formatPhone } from "@county-revenue/core";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import {
+  Avatar,
+  Button,
+  Column,
+  EmptyState,
+  PagedList,
+  Screen,
+  SearchField,
+  StatusPill,
+  Text,
+  Touchable,
+} from "@/components/Shared";
+import { useSearchPayerController } from "@/lib/hooks/useSearchPayerController";
+import type { Match } from "@/lib/offline/search";
+import { CopyNotice, SyncPill } from "./Marks";
+import { useStyles } from "./style";
+
+function ReferencePill({ reference, paidToday }: NonNullable<Match["matchedReference"]>): ReactNode {
+  const { t } = useTranslation();
+  if (paidToday === null) return <StatusPill label={reference} />;
+  return paidToday ? (
+    <StatusPill tone="good" label={t("payers.search.paidToday", { reference })} />
+  ) : (
+    <StatusPill tone="warning" label={t("payers.search.notPaidToday", { reference })} />
+  );
+}
+
+function PayerRow({ payer, onPress }: { payer: Match; onPress: () => void }): ReactNode {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  return (
+    <Touchable onPress={onPress} style={styles.payer}>
+      <Avatar name={payer.name} />
+      <Column gap={4} style={styles.fill}>
+        <Text variant="strong">{payer.name}</Text>
+        <Text variant="small" tone="neutral">
+          {formatPhone(payer.phone)}
+        </Text>
+        {payer.matchedReference && <ReferencePill {...payer.matchedReference} />}
+        <SyncPill recordId={payer.id} />
+      </Column>
+      <Column gap={4} style={styles.owing}>
+        <Text variant="amount" tone={payer.outstandingCents > 0 ? undefined : "neutral"}>
+          {formatKes(payer.outstandingCents)}
+        </Text>
+        {payer.overdue && <StatusPill tone="bad" label={t("payers.overdue")} />}
+      </Column>
+    </Touchable>
+  );
+}
+
+type Props = {
+  title: string;
+  prompt?: string;
+  onChoose: (payerId: string) => void;
+  /** Where a newly registered payer leads, if not to their own screen. */
+  then?: "newBill";
+};
+
+/** A whole screen for finding or registering a payer: Search, and the first step of a new bill. */
+export function PayerFinder({ title, prompt, onChoose, then }: Props): ReactNode {
+  const { t } = useTranslation();
+  const { text, setText, searched, list, fromCopy, error, retry, register } = useSearchPayerController(then);
+  const hint = fromCopy ? "noneOfflineHint" : searched ? "noneHint" : "firstHint";
+  const empty = list.items.length === 0 && !list.isLoading && !list.error;
+  return (
+    <Screen
+      title={title}
+      scroll={false}
+      footer={
+        !empty && (
+          <Button
+            grow={1}
+            variant="secondary"
+            icon="person-add-outline"
+            label={t("payers.newPayer")}
+            onPress={register}
+          />
+        )
+      }
+    >
+      {prompt ? <Text variant="strong">{prompt}</Text> : null}
+      <SearchField
+        label={t("payers.search.label")}
+        placeholder={t("payers.search.placeholder")}
+        maxLength={120}
+        value={text}
+        onChangeText={setText}
+      />
+      <PagedList
+        list={list}
+        keyOf={(payer) => payer.id}
+        renderItem={(payer) => <PayerRow payer={payer} onPress={() => onChoose(payer.id)} />}
+        header={fromCopy ? <CopyNotice error={error} onRetry={retry} /> : undefined}
+        empty={
+          <EmptyState
+            icon="search-outline"
+            title={t("payers.search.none")}
+            hint={t(`payers.search.${hint}`)}
+            action={{ label: t("payers.newPayer"), onPress: register }}
+          />
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,15 @@
+import { makeStyles, space } from "@/lib/theme";
+
+export const useStyles = makeStyles(() => ({
+  fill: { flex: 1 },
+  top: { alignItems: "flex-start" },
+  payer: {
+    minHeight: 64,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: space.gap,
+    paddingVertical: space.gap,
+  },
+  owing: { maxWidth: "45%", alignItems: "flex-end" },
+  form: { gap: 20 },
+}));

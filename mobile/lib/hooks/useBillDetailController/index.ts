@@ -1,0 +1,117 @@
+import {
+  formatDay,
+  formatKes,
+  isLive,
+  isUnresolved,
+  proposePenalties,
+  type Payment,
+  type PenaltyProposal,
+} from "@county-revenue/core";
+import { useMutation, type UseMutationResult, type UseQueryResult } from "@tanstack/react-query";
+import { useTranslation } from "react-i18next";
+
+import { useConfirm, useToast } from "@/components/Shared";
+import { useLocal } from "@/context/OfflineContext";
+import { useApi, useOnline, useSession } from "@/context/SessionContext";
+import { errorMessage } from "@/lib/errorMessage";
+import { useRefreshMoney } from "@/lib/hooks/useApiQuery";
+import { useReminder, type ReminderAction } from "@/lib/hooks/useReminder";
+import { draftPenalty } from "@/lib/offline/drafts";
+import type { KeptBill } from "@/lib/offline/localCopy";
+import { useBill } from "@/lib/offline/useRecords";
+import { useSave } from "@/lib/offline/useSave";
+
+export type BillController = {
+  bill: KeptBill | undefined;
+  query: UseQueryResult;
+  unsynced: boolean;
+  /** Why nothing that needs the server can be done now. */
+  blocked: string | undefined;
+  /** The same for collecting, which also needs the server to know the balance that is shown. */
+  collectBlocked: string | undefined;
+  /** A prompt that is still open, or else one that timed out. */
+  openPrompt: Payment | undefined;
+  proposals: PenaltyProposal[];
+  applyProposal: (proposal: PenaltyProposal) => void;
+  reminder: ReminderAction;
+  error: string | undefined;
+  canCancel: boolean;
+  cancel: UseMutationResult<unknown, Error, string>;
+  waive: UseMutationResult<unknown, Error, { penaltyId: string; reason: string }>;
+};
+
+export function useBillDetailController(billId: string): BillController {
+  const { t } = useTranslation();
+  const api = useApi();
+  const online = useOnline();
+  const { isOfficial } = useSession();
+  const { copy, queue, today } = useLocal();
+  const toast = useToast();
+  const confirm = useConfirm();
+  const save = useSave();
+  const refreshMoney = useRefreshMoney();
+  const { record: bill, unsynced, query } = useBill(billId);
+  const reminder = useReminder(() => api.remindAboutBill({ billId }));
+
+  const announce = (message: string) => async (): Promise<void> => {
+    await refreshMoney();
+    toast({ message });
+  };
+  const cancel = useMutation({
+    mutationFn: (reason: string) => api.cancelBill({ billId, reason }),
+    onSuccess: announce(t("bills.cancel.done")),
+  });
+  const waive = useMutation({
+    mutationFn: (input: { penaltyId: string; reason: string }) => api.waivePenalty(input),
+    onSuccess: announce(t("bills.penalty.waiveDone")),
+  });
+  const apply = useMutation({
+    async mutationFn({ ruleId, amountCents }: PenaltyProposal) {
+      const sure = await confirm({
+        title: t("bills.penalty.applyTitle"),
+        message: t("bills.penalty.applyMessage", { amount: formatKes(amountCents) }),
+        confirmLabel: t("bills.penalty.apply"),
+      });
+      if (!sure || !bill) return;
+      const reason = t("bills.penalty.lateReason", { day: formatDay(bill.dueDate) });
+      await save((origin) => draftPenalty(bill, { kind: "late", reason, ruleId, amountCents }, origin));
+    },
+  });
+
+  function proposals(): PenaltyProposal[] {
+    if (!bill) return [];
+    const imposed = bill.penalties ?? [];
+    if (online && bill.proposedPenalties) {
+      return bill.proposedPenalties.filter(
+        ({ ruleId }) => !imposed.some((penalty) => penalty.ruleId === ruleId),
+      );
+    }
+    // A bill from the download has only its penalties' sum, which may hold this very one.
+    if (!bill.proposedPenalties && bill.penaltyCents > 0) return [];
+    const rules = copy.catalog?.rules.filter((rule) => rule.active && rule.streamId === bill.streamId) ?? [];
+    return proposePenalties(bill, rules, imposed, today);
+  }
+
+  const blocked = !online ? t("common.onlineRequired") : unsynced ? t("sync.waitsForSync") : undefined;
+  const penaltyWaits = queue.waiting.some(
+    (entry) => entry.type === "penalty.create" && entry.body.billId === billId,
+  );
+  const unresolved = bill?.payments?.filter(({ status }) => isUnresolved(status)) ?? [];
+  return {
+    bill,
+    query,
+    unsynced,
+    blocked,
+    collectBlocked: blocked ?? (penaltyWaits ? t("sync.waitsForSync") : undefined),
+    openPrompt: unresolved.find(({ status }) => isLive(status)) ?? unresolved.at(-1),
+    proposals: proposals(),
+    applyProposal: (proposal) => {
+      if (!apply.isPending) apply.mutate(proposal);
+    },
+    reminder,
+    error: apply.error ? errorMessage(apply.error) : reminder.error,
+    canCancel: isOfficial && bill !== undefined && !bill.cancelledAt && bill.paidCents === 0,
+    cancel,
+    waive,
+  };
+}

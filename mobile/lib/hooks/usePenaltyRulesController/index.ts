@@ -1,0 +1,53 @@
+import {
+  endpoints,
+  field,
+  formatPlainAmount,
+  parsePercent,
+  parseShillings,
+  type PenaltyRule,
+} from "@county-revenue/core";
+import { useTranslation } from "react-i18next";
+
+import { useApi } from "@/context/SessionContext";
+import { changedFields } from "@/lib/changedFields";
+import type { Editing } from "@/lib/hooks/useEditor";
+import { useForm, type Form } from "@/lib/hooks/useForm";
+import { typedWholeNumber } from "@/lib/typed";
+
+type Values = Pick<PenaltyRule, "streamId" | "kind" | "active"> & { value: string; graceDays: string };
+
+function valueOf({ kind, value }: Values): number | null {
+  return kind === "flat" ? parseShillings(value) : parsePercent(value);
+}
+
+export function useRuleForm({ id, item, finish }: Editing<PenaltyRule>): Form<Values> {
+  const { t } = useTranslation();
+  const api = useApi();
+  const badValue = { flat: t("bills.enterAmount"), percent: field.PERCENT_RANGE_MESSAGE };
+  return useForm({
+    initial: {
+      streamId: item?.streamId ?? "",
+      kind: item?.kind ?? "percent",
+      // Cents and basis points are both hundredths of what is typed.
+      value: item ? formatPlainAmount(item.value) : "",
+      graceDays: String(item?.graceDays ?? 0),
+      active: item?.active ?? true,
+    },
+    schema: endpoints.createPenaltyRule.input,
+    toInput: (values) => ({
+      ...values,
+      value: valueOf(values),
+      graceDays: typedWholeNumber(values.graceDays),
+    }),
+    check: (values) => ({
+      streamId: values.streamId ? undefined : t("bills.form.chooseStream"),
+      value: valueOf(values) ? undefined : badValue[values.kind],
+    }),
+    async onSubmit(fields, { active }) {
+      if (item)
+        await api.updatePenaltyRule({ ruleId: id, ...changedFields(item, { ...item, ...fields, active }) });
+      else await api.createPenaltyRule({ ...fields, id });
+      await finish();
+    },
+  });
+}

@@ -1,0 +1,44 @@
+import { endpoints, formatPlainAmount, parseShillings, type Stream } from "@county-revenue/core";
+import { useTranslation } from "react-i18next";
+
+import { useApi } from "@/context/SessionContext";
+import { changedFields } from "@/lib/changedFields";
+import type { Editing } from "@/lib/hooks/useEditor";
+import { useForm, type Form } from "@/lib/hooks/useForm";
+import { typedWholeNumber } from "@/lib/typed";
+
+/** `unitRateCents` holds shillings as typed, and is named after the input that it becomes. */
+type Values = Pick<Stream, "name" | "code" | "unit" | "active"> & {
+  unitRateCents: string;
+  defaultDueDays: string;
+};
+
+export function useStreamForm({ id, item, finish }: Editing<Stream>): Form<Values> {
+  const { t } = useTranslation();
+  const api = useApi();
+  return useForm({
+    initial: {
+      name: item?.name ?? "",
+      code: item?.code ?? "",
+      unitRateCents: item ? formatPlainAmount(item.unitRateCents) : "",
+      unit: item?.unit ?? "day",
+      defaultDueDays: String(item?.defaultDueDays ?? 0),
+      active: item?.active ?? true,
+    },
+    schema: endpoints.createStream.input,
+    toInput: (values) => ({
+      ...values,
+      unitRateCents: parseShillings(values.unitRateCents),
+      defaultDueDays: typedWholeNumber(values.defaultDueDays),
+    }),
+    check: (values) => ({
+      unitRateCents: parseShillings(values.unitRateCents) ? undefined : t("bills.enterAmount"),
+    }),
+    async onSubmit(fields, { active }) {
+      if (item)
+        await api.updateStream({ streamId: id, ...changedFields(item, { ...item, ...fields, active }) });
+      else await api.createStream({ ...fields, id });
+      await finish();
+    },
+  });
+}

@@ -1,0 +1,81 @@
+import { addDays, nairobiDay } from "@county-revenue/core";
+import { act, screen, waitFor } from "@testing-library/react-native";
+
+import { createStandIn, OFFICIAL_EMAIL, type StandIn } from "@/lib/standIn";
+import { navigationRef } from "@/navigation/navigationRef";
+import type { StackParams } from "@/navigation/routes";
+import { press, signIn, type } from "./renderApp";
+
+export const MARKET = {
+  name: "Market stall",
+  code: "MKT",
+  unitRateCents: 5000,
+  unit: "day",
+  defaultDueDays: 7,
+} as const;
+
+/** A county with one stream and one payer. `addBill` bills her KES 150, due in a week or `dueInDays`. */
+export async function createMarket() {
+  const standIn = createStandIn();
+  const api = standIn.apiAs(OFFICIAL_EMAIL);
+  const stream = await api.createStream(MARKET);
+  const payer = await api.createPayer({
+    name: "Wanjiku Kamau",
+    phone: "0712345678",
+    idNumber: "22334455",
+    zoneId: standIn.zone.id,
+  });
+  const addBill = (dueInDays = 7, reference = "Stall 14") =>
+    api.createBill({
+      payerId: payer.id,
+      streamId: stream.id,
+      quantity: 3,
+      reference,
+      dueDate: addDays(nairobiDay(standIn.clock.now()), dueInDays),
+    });
+  return { standIn, api, stream, payer, addBill };
+}
+
+export async function open<Name extends keyof StackParams>(name: Name, params?: StackParams[Name]) {
+  await act(async () => navigationRef.navigate(name, params, { pop: true }));
+}
+
+export const openProfile = () => open("Tabs", { screen: "Profile" });
+
+export async function expectText(testID: string, text: string | RegExp) {
+  await waitFor(() => expect(screen.getByTestId(testID)).toHaveTextContent(text));
+}
+
+export async function registerPayer(name: string, phone: string, idNumber = "") {
+  await open("PayerForm");
+  await type("Name", name);
+  await type("Phone", phone);
+  await type(/^National ID/, idNumber);
+  await press("Save");
+  await screen.findByText("Total outstanding");
+}
+
+/** From Payer Detail, in a county with one stream. */
+export async function addBillOnScreen(reference: string, quantity = "3") {
+  await press("New Bill");
+  await type("Reference", reference);
+  await type("Quantity", quantity);
+  await press("Save");
+  await screen.findByTestId("balance");
+}
+
+/** From Bill Detail. */
+export async function addPenaltyOnScreen(shillings: string) {
+  await press("Add Penalty");
+  await type("Amount in shillings", shillings);
+  await type("Reason", "Blocked the walkway");
+  await press("Save");
+  await screen.findByTestId("balance");
+}
+
+export async function switchUser(standIn: StandIn, email: string) {
+  await openProfile();
+  await press("Sign out");
+  if (screen.queryByText("Sign out anyway")) await press("Sign out anyway");
+  await signIn(email, () => standIn.signInCode(email));
+}
