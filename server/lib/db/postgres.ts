@@ -3,7 +3,7 @@ import { drizzle } from "drizzle-orm/node-postgres";
 import { migrate } from "drizzle-orm/node-postgres/migrator";
 import pg from "pg";
 import type { Logger } from "pino";
-import { BIGINT_TYPE_ID, type Database } from "./database";
+import { BIGINT_TYPE_ID, type Database, type Db } from "./database";
 
 const POOL_SIZE = 12;
 const REPORT_POOL_SIZE = 6;
@@ -86,4 +86,14 @@ export async function openPostgres(url: string, migrationsFolder: string, log: L
       await Promise.all([listener.close(), pool.end(), reportPool.end()]);
     },
   };
+}
+
+/** For a look at a database that may not be ours to migrate. */
+export async function inspectPostgres(
+  url: string,
+  log: Logger,
+  look: (db: Db) => Promise<unknown>,
+): Promise<void> {
+  const pool = openPool(url, 1, log);
+  await look(drizzle(pool, { casing: "snake_case" })).finally(() => pool.end());
 }

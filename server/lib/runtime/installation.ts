@@ -1,5 +1,6 @@
 import type { County } from "@county-revenue/core";
-import { type Db, onlyRow } from "@/lib/db/database";
+import { sql } from "drizzle-orm";
+import { type Db, onlyRow, queryRows } from "@/lib/db/database";
 import { auditEntries, installation, users, zones } from "@/lib/db/schema";
 import { lockName, transact } from "@/lib/db/transact";
 import { SetupError } from "./setupError";
@@ -11,9 +12,10 @@ const WRONG_MODE: Record<Mode, string> = {
   live: "This database holds a demo, so it cannot take real payments. Set DATABASE_URL to a new database.",
 };
 
-/** Whether the database is stamped with this mode. Throws if it is stamped with the other. */
-async function isStamped(db: Db, mode: Mode): Promise<boolean> {
-  const [stamp] = await db.select().from(installation);
+/** Whether the database is stamped with this mode. Throws if it has the other. It may have no tables yet. */
+export async function isStamped(db: Db, mode: Mode): Promise<boolean> {
+  const tables = await queryRows(db, sql`select 1 where to_regclass('installation') is not null`);
+  const [stamp] = tables.length > 0 ? await db.select({ mode: installation.mode }).from(installation) : [];
   if (stamp && stamp.mode !== mode) throw new SetupError(WRONG_MODE[mode]);
   return stamp !== undefined;
 }

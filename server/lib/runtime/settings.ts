@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { BANNED_URL_WORDS } from "@/lib/gateways/mpesa/protocol";
 import { SetupError } from "./setupError";
 
 export type Environment = Record<string, string | undefined>;
@@ -8,7 +9,6 @@ const SANDBOX_QUERIES_PER_MINUTE = 5;
 const SANDBOX_HOST = "sandbox.safaricom.co.ke";
 const MIN_TOKEN_LENGTH = 32;
 const MAX_COUNTY_NAME_LENGTH = 60;
-const FORBIDDEN_IN_CALLBACKS = /m-?pesa|safaricom|exe|cmd|sql|query/i;
 
 export function isLoopback(hostname: string): boolean {
   return /^(localhost|127(\.\d+){3}|\[?::1\]?)$/.test(hostname);
@@ -36,9 +36,9 @@ function baseUrl(example: string): z.ZodString {
 }
 
 function fitForCallbacks(schema: z.ZodString): z.ZodString {
-  return schema.refine((value) => !FORBIDDEN_IN_CALLBACKS.test(value), {
+  return schema.refine((value) => !BANNED_URL_WORDS.test(value), {
     error: ({ input }) =>
-      `must not contain "${FORBIDDEN_IN_CALLBACKS.exec(String(input))?.[0]}", which M-Pesa refuses in a callback address`,
+      `must not contain "${BANNED_URL_WORDS.exec(String(input))?.[0]}", which M-Pesa refuses in a callback address`,
   });
 }
 
@@ -110,7 +110,7 @@ export function readSomeSettings<Name extends keyof LiveSettings>(
   environment: Environment,
   ...names: Name[]
 ): Pick<LiveSettings, Name> {
-  const shape = Object.fromEntries(names.map((name) => [name, live.shape[name]]));
+  const shape: z.ZodRawShape = Object.fromEntries(names.map((name) => [name, live.shape[name]]));
   return read(z.object(shape), environment) as Pick<LiveSettings, Name>;
 }
 

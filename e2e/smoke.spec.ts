@@ -1,0 +1,24 @@
+import { expect, openApp, test } from "./support";
+
+test("an official signs in, and is still signed in after a reload", async ({ page, demo }) => {
+  await openApp(page, demo);
+  await page.reload();
+  await expect(page.getByRole("tab", { name: "Admin" })).toBeVisible();
+});
+
+test("the app is one page, whose hashed files are cached for good and compressed", async ({ request }) => {
+  const page = await request.get("/app/any/path");
+  expect(page.headers()["cache-control"]).toBe("no-cache");
+  expect(page.headers()["content-security-policy"]).toContain("frame-ancestors 'self'");
+
+  const [, scriptPath] = /<script src="([^"]+)"/.exec(await page.text())!;
+  const script = await request.get(scriptPath);
+  expect(script.headers()).toMatchObject({
+    "cache-control": "public, max-age=31536000, immutable",
+    "content-encoding": "gzip",
+  });
+
+  const missing = await request.get(`/app/index-${"0".repeat(32)}.js`);
+  expect(missing.status()).toBe(404);
+  expect(missing.headers()["cache-control"]).not.toContain("immutable");
+});

@@ -1,0 +1,71 @@
+import { createHttpApi } from "@county-revenue/core";
+import type { Db } from "@/lib/db/database";
+import { inspectPostgres } from "@/lib/db/postgres";
+import { createKannelGateway } from "@/lib/gateways/kannel";
+import { createSmtpGateway } from "@/lib/gateways/smtp";
+import { requireLiveCounty } from "@/lib/runtime/installation";
+import { createLog } from "@/lib/runtime/log";
+import { type LiveSettings, readLiveSettings, readSomeSettings } from "@/lib/runtime/settings";
+import { reasonOf } from "../connect";
+import { liveMpesa, MPESA_SETTINGS } from "../live";
+
+const log = createLog("silent");
+
+class NotTried extends Error {}
+
+/** The settings that one trial needs, so that a mistake in another does not hide what this one would find. */
+function needs<Name extends keyof LiveSettings>(...names: Name[]): Pick<LiveSettings, Name> {
+  try {
+    return readSomeSettings(process.env, ...names);
+  } catch {
+    throw new NotTried("not tried, since a setting needs attention");
+  }
+}
+
+/** It migrates nothing, so a new release can be checked beside the running one. */
+function inLiveDatabase(look: (db: Db) => Promise<unknown>): Promise<void> {
+  return inspectPostgres(needs("DATABASE_URL").DATABASE_URL, log, look);
+}
+
+async function tryMpesa(): Promise<void> {
+  const settings = needs(...MPESA_SETTINGS);
+  // A new token would cancel the one that running servers share, so it is asked for through the database.
+  await inLiveDatabase(requireLiveCounty).catch(() => {
+    throw new NotTried("not tried, since its access token is kept in the database");
+  });
+  await inLiveDatabase((db) => liveMpesa(settings, db, log).checkCredentials());
+}
+
+async function tryPublicUrl(): Promise<void> {
+  const api = createHttpApi({ baseUrl: needs("PUBLIC_URL").PUBLIC_URL, fetch, getToken: () => null });
+  const { county } = await api.getHealth({}).catch(() => {
+    throw new NotTried("no answer yet. Check again once `serve` and the proxy are running");
+  });
+  if (county.mode !== "live") throw new Error("A demo answers at this address.");
+}
+
+const TRIALS: Record<string, () => unknown> = {
+  Settings: () => readLiveSettings(process.env),
+  "Database (DATABASE_URL)": () => inLiveDatabase(requireLiveCounty),
+  "M-Pesa (MPESA_BASE_URL, MPESA_CONSUMER_KEY, MPESA_CONSUMER_SECRET)": tryMpesa,
+  "SMS (SMS_URL)": () => createKannelGateway(needs("SMS_URL").SMS_URL).check(),
+  "Mail (SMTP_URL)": () => {
+    const { SMTP_URL, MAIL_FROM } = needs("SMTP_URL", "MAIL_FROM");
+    return createSmtpGateway(SMTP_URL, MAIL_FROM).check();
+  },
+  "Public address (PUBLIC_URL)": tryPublicUrl,
+};
+
+/** Sends no prompt, SMS or mail. */
+export async function check(): Promise<void> {
+  for (const [name, trial] of Object.entries(TRIALS)) {
+    try {
+      await trial();
+      console.log(`ok      ${name}`);
+    } catch (error) {
+      const failed = !(error instanceof NotTried);
+      if (failed) process.exitCode = 1;
+      console.log(`${failed ? "FAILED" : "note  "}  ${name}: ${reasonOf(error)}`);
+    }
+  }
+}

@@ -1,0 +1,22 @@
+import { requireLiveCounty } from "@/lib/runtime/installation";
+import { createLog } from "@/lib/runtime/log";
+import { readLiveSettings } from "@/lib/runtime/settings";
+import { SetupError } from "@/lib/runtime/setupError";
+import { connect, reasonOf } from "../connect";
+import { liveMpesa } from "../live";
+
+export async function registerPaybill(): Promise<void> {
+  const settings = readLiveSettings(process.env);
+  const database = await connect(settings.DATABASE_URL, requireLiveCounty);
+  try {
+    const mpesa = liveMpesa(settings, database.db, createLog("silent"));
+    await mpesa.registerPaybillUrl(`${settings.PUBLIC_URL}/callbacks/paybill/${settings.PAYBILL_TOKEN}`);
+  } catch (error) {
+    throw new SetupError(reasonOf(error));
+  } finally {
+    await database.close();
+  }
+  console.log(
+    `M-Pesa will send payments to Paybill ${settings.MPESA_SHORTCODE} on to ${settings.PUBLIC_URL}.`,
+  );
+}

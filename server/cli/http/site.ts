@@ -1,0 +1,57 @@
+import { existsSync } from "node:fs";
+import type { IncomingMessage, RequestListener, ServerResponse } from "node:http";
+import path from "node:path";
+import { ApiError, notFound } from "@county-revenue/core";
+import type { Site } from "@/lib/runtime/services";
+import { nextFolder } from "../paths";
+import { API_POLICY, PAGE_POLICY, renderedPagePolicy, setSecurityHeaders } from "./headers";
+import { sendRefusal } from "./refusal";
+
+const IN_APP = /^\/app(\/|$)/;
+const IN_SANDBOX = /^\/sandbox(\/|$)/;
+const HASHED_FILE = /[.-][0-9a-f]{32}(@\dx)?\.\w+$/;
+
+function decodedPath({ url = "/" }: IncomingMessage): string | null {
+  try {
+    return decodeURIComponent(url.split("?", 1)[0] ?? "");
+  } catch {
+    return null;
+  }
+}
+
+/** The app is one page, whatever its path. A file named by its content never changes. */
+function prepareAppRequest(pathname: string, request: IncomingMessage, response: ServerResponse): void {
+  if (path.extname(pathname) === "") request.url = "/app/index.html";
+  const permanent = HASHED_FILE.test(pathname) && existsSync(path.join(nextFolder, "public", pathname));
+  response.setHeader("Cache-Control", permanent ? "public, max-age=31536000, immutable" : "no-cache");
+}
+
+/** Next refuses a method that a route lacks with an empty body, and has no hook to give it one. */
+function explainWrongMethod(response: ServerResponse): void {
+  const end = response.end.bind(response) as (...parts: unknown[]) => ServerResponse;
+  response.end = (...parts: unknown[]) => {
+    if (response.statusCode !== 405 || response.headersSent) return end(...parts);
+    sendRefusal(response, new ApiError(405, "wrong_method", "This route does not take that method."));
+    return response;
+  };
+}
+
+/** What every request passes before Next. It is here because a Next proxy file would copy each request. */
+export function frontOf(next: RequestListener, { county, publicUrl }: Site): RequestListener {
+  const demo = county.mode === "demo";
+  const https = publicUrl.startsWith("https:");
+
+  return (request, response) => {
+    const pathname = decodedPath(request);
+    const inApp = IN_APP.test(pathname ?? "");
+    const inSandbox = IN_SANDBOX.test(pathname ?? "");
+    const policy = inSandbox ? renderedPagePolicy(request) : inApp ? PAGE_POLICY : API_POLICY;
+    setSecurityHeaders(response, policy, https);
+
+    if (pathname === null || (inSandbox && !demo)) return sendRefusal(response, notFound("Route"));
+    if (pathname === "/") return void response.writeHead(302, { Location: demo ? "/sandbox" : "/app" }).end();
+    if (inApp) prepareAppRequest(pathname, request, response);
+    explainWrongMethod(response);
+    next(request, response);
+  };
+}

@@ -1,0 +1,28 @@
+import { installServices, type Services } from "@/lib/runtime/services";
+import { startWorker } from "@/lib/runtime/worker";
+import type { Listener } from "./http/listen";
+import { startNext } from "./http/next";
+import { frontOf } from "./http/site";
+
+/** The handlers stay, because npm passes on a Ctrl-C that the terminal has already sent. */
+function stopSignal(): Promise<unknown> {
+  return new Promise((resolve) => {
+    for (const signal of ["SIGINT", "SIGTERM", "SIGHUP"]) process.on(signal, resolve);
+  });
+}
+
+/** Serves until told to stop, and then finishes the requests, prompts and messages that are in flight. */
+export async function runServer(listener: Listener, services: Services, onReady: () => void): Promise<void> {
+  installServices(services);
+  const next = await startNext(listener.url);
+  const stopWorker = await startWorker(services);
+  const stopped = stopSignal();
+  listener.answerWith(frontOf(next, services.site));
+  onReady();
+
+  await stopped;
+  services.log.info("stopping");
+  stopWorker();
+  await listener.close();
+  await services.background.idle();
+}
