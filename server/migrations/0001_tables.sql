@@ -279,6 +279,71 @@ CREATE TABLE "sandbox_inbox" (
 	"at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "bill_totals" (
+	"grain" text NOT NULL,
+	"day" date NOT NULL,
+	"stream_id" uuid,
+	"zone_id" uuid,
+	"collector_id" uuid,
+	"slot" smallint NOT NULL,
+	"last_day_of_grace" date NOT NULL,
+	"unpaid" integer NOT NULL,
+	"partly_paid" integer NOT NULL,
+	"paid" integer NOT NULL,
+	"cancelled" integer NOT NULL,
+	"billed_cents" bigint NOT NULL,
+	"outstanding_cents" bigint NOT NULL,
+	CONSTRAINT "bill_totals_key" UNIQUE NULLS NOT DISTINCT("grain","day","stream_id","zone_id","collector_id","last_day_of_grace","slot")
+);
+--> statement-breakpoint
+CREATE TABLE "collection_totals" (
+	"grain" text NOT NULL,
+	"day" date NOT NULL,
+	"stream_id" uuid,
+	"zone_id" uuid,
+	"collector_id" uuid,
+	"slot" smallint NOT NULL,
+	"channel" text,
+	"receipt_count" integer NOT NULL,
+	"collected_cents" bigint NOT NULL,
+	CONSTRAINT "collection_totals_key" UNIQUE NULLS NOT DISTINCT("grain","day","stream_id","zone_id","collector_id","channel","slot")
+);
+--> statement-breakpoint
+CREATE TABLE "debt_totals" (
+	"zone_id" uuid NOT NULL,
+	"last_day_of_grace" date NOT NULL,
+	"slot" smallint NOT NULL,
+	"bill_count" integer NOT NULL,
+	"balance_cents" bigint NOT NULL,
+	CONSTRAINT "debt_totals_key" PRIMARY KEY("zone_id","last_day_of_grace","slot")
+);
+--> statement-breakpoint
+CREATE TABLE "penalty_totals" (
+	"grain" text NOT NULL,
+	"day" date NOT NULL,
+	"stream_id" uuid,
+	"zone_id" uuid,
+	"collector_id" uuid,
+	"slot" smallint NOT NULL,
+	"imposed_cents" bigint NOT NULL,
+	"waived_cents" bigint NOT NULL,
+	CONSTRAINT "penalty_totals_key" UNIQUE NULLS NOT DISTINCT("grain","day","stream_id","zone_id","collector_id","slot")
+);
+--> statement-breakpoint
+CREATE TABLE "prompt_totals" (
+	"grain" text NOT NULL,
+	"day" date NOT NULL,
+	"stream_id" uuid,
+	"zone_id" uuid,
+	"collector_id" uuid,
+	"slot" smallint NOT NULL,
+	"succeeded" integer NOT NULL,
+	"failed" integer NOT NULL,
+	"cancelled" integer NOT NULL,
+	"timed_out" integer NOT NULL,
+	CONSTRAINT "prompt_totals_key" UNIQUE NULLS NOT DISTINCT("grain","day","stream_id","zone_id","collector_id","slot")
+);
+--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sign_in_codes" ADD CONSTRAINT "sign_in_codes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "applied_operations" ADD CONSTRAINT "applied_operations_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -317,6 +382,11 @@ CREATE INDEX "bills_payer" ON "bills" USING btree ("payer_id","position");--> st
 CREATE INDEX "bills_reference" ON "bills" USING btree ("reference_key" text_pattern_ops,"created_on");--> statement-breakpoint
 CREATE INDEX "bills_reference_payer" ON "bills" USING btree ("reference_key","payer_id","zone_id");--> statement-breakpoint
 CREATE INDEX "bills_collector" ON "bills" USING btree ("collector_id","stream_id","position");--> statement-breakpoint
+CREATE INDEX "bills_owing" ON "bills" USING btree ("balance_cents","position") WHERE "bills"."balance_cents" > 0;--> statement-breakpoint
+CREATE INDEX "bills_owing_by_stream" ON "bills" USING btree ("stream_id","balance_cents","position") WHERE "bills"."balance_cents" > 0;--> statement-breakpoint
+CREATE INDEX "bills_owing_by_zone" ON "bills" USING btree ("zone_id","balance_cents","position") WHERE "bills"."balance_cents" > 0;--> statement-breakpoint
+CREATE INDEX "bills_owing_by_collector" ON "bills" USING btree ("collector_id","balance_cents","position") WHERE "bills"."balance_cents" > 0;--> statement-breakpoint
+CREATE INDEX "bills_cancelled" ON "bills" USING btree ("cancelled_at") WHERE "bills"."cancelled_at" is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "payers_identity" ON "payers" USING btree ("phone","zone_id","id_number_key");--> statement-breakpoint
 CREATE INDEX "payers_by_phone" ON "payers" USING btree ("phone","id","zone_id");--> statement-breakpoint
 CREATE INDEX "payers_by_id_number" ON "payers" USING btree ("id_number_key","id","zone_id");--> statement-breakpoint
@@ -325,6 +395,7 @@ CREATE INDEX "payers_by_zone" ON "payers" USING btree ("zone_id","name_key","id"
 CREATE INDEX "payers_name_search" ON "payers" USING gin ("name_key" gin_trgm_ops);--> statement-breakpoint
 CREATE UNIQUE INDEX "penalties_once_per_rule" ON "penalties" USING btree ("bill_id","rule_id");--> statement-breakpoint
 CREATE INDEX "penalties_position" ON "penalties" USING btree ("position");--> statement-breakpoint
+CREATE INDEX "penalties_waived" ON "penalties" USING btree ("waived_at") WHERE "penalties"."waived_at" is not null;--> statement-breakpoint
 CREATE INDEX "audit_entries_position" ON "audit_entries" USING btree ("position");--> statement-breakpoint
 CREATE INDEX "audit_entries_target" ON "audit_entries" USING btree ("target_id");--> statement-breakpoint
 CREATE INDEX "past_rates_stream" ON "past_rates" USING btree ("stream_id","replaced_at");--> statement-breakpoint
@@ -349,4 +420,10 @@ CREATE INDEX "receipts_bill" ON "receipts" USING btree ("bill_id");--> statement
 CREATE INDEX "review_items_open" ON "review_items" USING btree ("position") WHERE "review_items"."resolved_at" is null;--> statement-breakpoint
 CREATE INDEX "review_items_code" ON "review_items" USING btree ("transaction_code");--> statement-breakpoint
 CREATE INDEX "review_items_bill" ON "review_items" USING btree ("bill_id");--> statement-breakpoint
-CREATE INDEX "sandbox_inbox_recipient" ON "sandbox_inbox" USING btree ("recipient","position");
+CREATE INDEX "sandbox_inbox_recipient" ON "sandbox_inbox" USING btree ("recipient","position");--> statement-breakpoint
+CREATE INDEX "bill_totals_collector" ON "bill_totals" USING btree ("collector_id","day") WHERE grain = 'detail';--> statement-breakpoint
+CREATE INDEX "bill_totals_zone" ON "bill_totals" USING btree ("zone_id","day") WHERE grain = 'detail';--> statement-breakpoint
+CREATE INDEX "collection_totals_collector" ON "collection_totals" USING btree ("collector_id","day") WHERE grain = 'detail';--> statement-breakpoint
+CREATE INDEX "collection_totals_zone" ON "collection_totals" USING btree ("zone_id","day") WHERE grain = 'detail';--> statement-breakpoint
+CREATE INDEX "prompt_totals_collector" ON "prompt_totals" USING btree ("collector_id","day") WHERE grain = 'detail';--> statement-breakpoint
+CREATE INDEX "prompt_totals_zone" ON "prompt_totals" USING btree ("zone_id","day") WHERE grain = 'detail';

@@ -1,37 +1,12 @@
-import { addMilliseconds, type Day, type Home, nairobiDay, PROMPT_TIMEOUT_MS } from "@county-revenue/core";
-import { and, count, eq, gt, isNull, type SQL, sql } from "drizzle-orm";
+import { addMilliseconds, type Home, nairobiDay, PROMPT_TIMEOUT_MS } from "@county-revenue/core";
+import { and, count, eq, gt, isNull } from "drizzle-orm";
 import { inActorZones } from "@/lib/auth/scope";
-import { hasStatus } from "@/lib/bills/views";
-import { type Db, onlyRow } from "@/lib/db/database";
-import { bills, payments, receipts, reviewItems } from "@/lib/db/schema";
+import { onlyRow } from "@/lib/db/database";
+import { bills, payments, reviewItems } from "@/lib/db/schema";
 import { inSnapshot } from "@/lib/db/transact";
 import { isLivePayment } from "@/lib/payments/timeouts";
+import { collectedByActor, collectedInActorZones, overdueInActorZones } from "@/lib/reports/today";
 import type { StaffServices } from "@/lib/runtime/services";
-
-async function collected(db: Db, day: Day, scope: SQL | undefined): Promise<Home["own"]> {
-  const collectedCents = sql<number>`coalesce(sum(${receipts.amountCents}), 0)::bigint`;
-  return onlyRow(
-    await db
-      .select({ collectedCents, receiptCount: count() })
-      .from(receipts)
-      .where(and(eq(receipts.issuedOn, day), scope)),
-  );
-}
-
-async function overdue(
-  { db, actor }: StaffServices,
-  today: Day,
-): Promise<{ overdueBills: number; overdueCents: number }> {
-  return onlyRow(
-    await db
-      .select({
-        overdueBills: count(),
-        overdueCents: sql<number>`coalesce(sum(${bills.balanceCents}), 0)::bigint`,
-      })
-      .from(bills)
-      .where(and(hasStatus("overdue", today), inActorZones(actor, bills.zoneId))),
-  );
-}
 
 /** Leaves out a prompt whose time is up but which the sweeper has yet to mark. */
 async function livePrompts({ db, actor, clock }: StaffServices): Promise<number> {
@@ -50,10 +25,10 @@ export function getHome(services: StaffServices): Promise<Home> {
     const today = nairobiDay(clock.now());
     return {
       today,
-      own: await collected(db, today, eq(receipts.collectorId, actor.id)),
+      own: await collectedByActor(db, actor, today),
       zones: {
-        ...(await collected(db, today, inActorZones(actor, receipts.zoneId))),
-        ...(await overdue(tx, today)),
+        ...(await collectedInActorZones(db, actor, today)),
+        ...(await overdueInActorZones(db, actor, today)),
         pendingPayments: await livePrompts(tx),
       },
       reviewItems:

@@ -106,6 +106,19 @@ export const bills = pgTable(
     index("bills_reference").on(bill.referenceKey.op("text_pattern_ops"), bill.createdOn),
     index("bills_reference_payer").on(bill.referenceKey, bill.payerId, bill.zoneId),
     index("bills_collector").on(bill.collectorId, bill.streamId, bill.position),
+    // The overdue list, largest first, under each filter.
+    index("bills_owing")
+      .on(bill.balanceCents, bill.position)
+      .where(sql`${bill.balanceCents} > 0`),
+    ...Object.entries({ stream: bill.streamId, zone: bill.zoneId, collector: bill.collectorId }).map(
+      ([name, column]) =>
+        index(`bills_owing_by_${name}`)
+          .on(column, bill.balanceCents, bill.position)
+          .where(sql`${bill.balanceCents} > 0`),
+    ),
+    index("bills_cancelled")
+      .on(bill.cancelledAt)
+      .where(sql`${bill.cancelledAt} is not null`),
     check(
       "bills_amount",
       sql`${bill.quantity} > 0 and ${bill.unitRateCents} > 0 and ${bill.amountCents} = ${bill.unitRateCents} * ${bill.quantity}`,
@@ -137,6 +150,9 @@ export const penalties = pgTable(
   (penalty) => [
     uniqueIndex("penalties_once_per_rule").on(penalty.billId, penalty.ruleId),
     index("penalties_position").on(penalty.position),
+    index("penalties_waived")
+      .on(penalty.waivedAt)
+      .where(sql`${penalty.waivedAt} is not null`),
     check("penalties_amount", sql`${penalty.amountCents} > 0`),
   ],
 );

@@ -5,3 +5,4 @@ export * from "./installation";
 export * from "./outbox";
 export * from "./payments";
 export * from "./sandbox";
+export * from "./totals";

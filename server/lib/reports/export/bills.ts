@@ -1,0 +1,53 @@
+import {
+  addDays,
+  ADJUSTMENT_COLUMNS,
+  type AdjustmentLine,
+  OVERDUE_COLUMNS,
+  type OverdueLine,
+  startOfDay,
+} from "@county-revenue/core";
+import { and, type Column, gte, lt, sql } from "drizzle-orm";
+import type { Db } from "@/lib/db/database";
+import { bills, payers, penalties } from "@/lib/db/schema";
+import type { NameOf } from "../names";
+import { isOverdueIn } from "../overdue";
+import { matchesFilters, type Scope } from "../scope";
+import { type CsvSource, type Placed, withNames } from "./source";
+import { spool } from "./spool";
+
+const billColumns = sql`
+  bills.number as "billNumber", payers.name as "payerName", bills.reference,
+  bills.stream_id as "streamId", bills.zone_id as "zoneId", bills.collector_id as "collectorId"`;
+
+const billsWithPayers = sql`${bills} join ${payers} on payers.id = bills.payer_id`;
+
+export function overdueSource(snapshot: Db, scope: Scope, nameOf: NameOf): Promise<CsvSource> {
+  const query = sql`
+    select ${billColumns}, payers.phone as "payerPhone", due_date as "dueDate",
+      ${scope.today}::date - last_day_of_grace as "daysOverdue", amount_cents as "amountCents",
+      penalty_cents as "penaltyCents", paid_cents as "paidCents", balance_cents as "balanceCents"
+    from ${billsWithPayers} where ${isOverdueIn(scope)}
+    order by balance_cents desc, position desc`;
+  return spool(snapshot, query, OVERDUE_COLUMNS, (row: Placed<OverdueLine>) => withNames(row, nameOf));
+}
+
+type AdjustmentRow = Omit<Placed<AdjustmentLine>, "officialName"> & { officialId: string };
+
+export function adjustmentsSource(snapshot: Db, scope: Scope, nameOf: NameOf): Promise<CsvSource> {
+  const { from, to } = scope.range;
+  const inScope = (at: Column) =>
+    and(gte(at, startOfDay(from)), lt(at, startOfDay(addDays(to, 1))), matchesFilters(bills, scope));
+  const query = sql`
+    select 'waiver' as kind, waived_at as at, waived_by as "officialId", penalties.amount_cents as "amountCents",
+      waive_reason as reason, penalties.position, ${billColumns}
+    from ${billsWithPayers} join ${penalties} on penalties.bill_id = bills.id where ${inScope(penalties.waivedAt)}
+    union all
+    select 'cancellation', cancelled_at, cancelled_by, amount_cents + penalty_cents,
+      cancel_reason, position, ${billColumns}
+    from ${billsWithPayers} where ${inScope(bills.cancelledAt)}
+    order by at, kind desc, position`;
+  return spool(snapshot, query, ADJUSTMENT_COLUMNS, (row: AdjustmentRow) => ({
+    ...withNames(row, nameOf),
+    officialName: nameOf(row.officialId),
+  }));
+}

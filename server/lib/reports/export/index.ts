@@ -1,0 +1,61 @@
+import {
+  csvHeading,
+  csvLines,
+  exportFileName,
+  type ExportTable,
+  type ReportFilters,
+  SUMMARY_COLUMNS,
+  summaryLines,
+} from "@county-revenue/core";
+import { audit } from "@/lib/audit/record";
+import type { Db } from "@/lib/db/database";
+import type { StaffServices } from "@/lib/runtime/services";
+import { readCollectedByDay } from "../collections";
+import { type NameOf, readNames } from "../names";
+import { readFigures } from "../report";
+import { inReportSnapshot, reportScope, type Scope } from "../scope";
+import { adjustmentsSource, overdueSource } from "./bills";
+import { csvDownload } from "./download";
+import { receiptsSource } from "./receipts";
+import type { CsvSource } from "./source";
+
+async function summarySource(snapshot: Db, scope: Scope, nameOf: NameOf): Promise<CsvSource> {
+  const lines = summaryLines(await readFigures(snapshot, scope, nameOf));
+  const chunks = [Buffer.from(csvLines(SUMMARY_COLUMNS, lines))].values();
+  return { rowCount: lines.length, heading: csvHeading(SUMMARY_COLUMNS), chunks };
+}
+
+export async function exportReport(
+  services: StaffServices,
+  { table, ...filters }: ReportFilters & { table: ExportTable },
+  request: Request,
+): Promise<Response> {
+  const { reportDb } = services.database;
+  const scope = reportScope(services, filters);
+  const { source, nameOf } = await inReportSnapshot(reportDb, async (snapshot) => {
+    const nameOf = await readNames(snapshot);
+    if (table === "receipts") {
+      return {
+        nameOf,
+        source: receiptsSource(reportDb, scope, await readCollectedByDay(snapshot, scope), nameOf),
+      };
+    }
+    const read = { summary: summarySource, overdue: overdueSource, adjustments: adjustmentsSource }[table];
+    return { nameOf, source: await read(snapshot, scope, nameOf) };
+  });
+
+  const labels = [scope.stream, scope.zone, scope.collector].map((id) => (id ? nameOf(id) : ""));
+  const fileName = exportFileName(table, scope.range, scope.today, [...labels, scope.channel ?? ""]);
+  try {
+    await audit(
+      services,
+      "report.export",
+      scope.collector ?? scope.actor.id,
+      `${fileName}, rows: ${source.rowCount}`,
+    );
+  } catch (error) {
+    source.close?.();
+    throw error;
+  }
+  return csvDownload(source, fileName, request, services.log);
+}

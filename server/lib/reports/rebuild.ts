@@ -1,0 +1,44 @@
+import { type SQL, sql } from "drizzle-orm";
+import type { Db } from "@/lib/db/database";
+import {
+  bills,
+  billTotals,
+  collectionTotals,
+  debtTotals,
+  payments,
+  penalties,
+  penaltyTotals,
+  promptTotals,
+  receipts,
+} from "@/lib/db/schema";
+import { transact } from "@/lib/db/transact";
+
+export const TOTALS_TABLES = [collectionTotals, promptTotals, billTotals, penaltyTotals, debtTotals];
+
+const BATCH_ROWS = 20_000;
+
+function tallyInBatches(tally: SQL, table: typeof bills | typeof payments | typeof penalties): SQL {
+  return sql`
+    select ${tally}(array(select r from ${table} r where position >= first and position < first + ${BATCH_ROWS}), '{}')
+    from generate_series((select min(position) from ${table}), (select max(position) from ${table}), ${BATCH_ROWS}) first`;
+}
+
+/**
+ * Works out the report totals afresh from the receipts, payments, bills and penalties.
+ * Reports go on showing the old totals until it commits, and bills and payments wait for it.
+ */
+export async function rebuildReportTotals(db: Db): Promise<void> {
+  await transact({ db }, async ({ db }) => {
+    // Bills first, as everything that moves money locks its bill first.
+    await db.execute(sql`lock table ${bills}, ${payments}, ${penalties}, ${receipts} in exclusive mode`);
+    await db.execute(sql`set local jit = off`);
+    // Not TRUNCATE, after which a report already under way would find the tables empty.
+    for (const table of TOTALS_TABLES) await db.delete(table);
+    await db.execute(sql`
+      select tally_receipts(array(select r from ${receipts} r where r.issued_on = days.issued_on))
+      from (select distinct issued_on from ${receipts} order by 1) days`);
+    await db.execute(tallyInBatches(sql`tally_prompts`, payments));
+    await db.execute(tallyInBatches(sql`tally_bills`, bills));
+    await db.execute(tallyInBatches(sql`tally_penalties`, penalties));
+  });
+}

@@ -1,0 +1,81 @@
+import {
+  type Actor,
+  type Day,
+  type DayRange,
+  nairobiDay,
+  reportedCollector,
+  type ReportFilters,
+  reportRanges,
+} from "@county-revenue/core";
+import { and, between, type Column, eq, type SQL, sql } from "drizzle-orm";
+import type { Db } from "@/lib/db/database";
+import type { Grain } from "@/lib/db/schema";
+import { inSnapshot } from "@/lib/db/transact";
+import type { StaffServices } from "@/lib/runtime/services";
+
+/** What a report covers, once its defaults and the caller's rights are applied. */
+export interface Scope extends Pick<ReportFilters, "stream" | "zone" | "collector" | "channel"> {
+  actor: Actor;
+  now: Date;
+  today: Day;
+  range: DayRange;
+  previousRange: DayRange;
+}
+
+interface Dimensions {
+  streamId: Column;
+  zoneId: Column;
+  collectorId: Column;
+}
+
+export function reportScope({ actor, clock }: StaffServices, filters: ReportFilters): Scope {
+  const { stream, zone, channel } = filters;
+  const collector = reportedCollector(actor, filters.collector);
+  const now = clock.now();
+  const today = nairobiDay(now);
+  return { actor, now, today, stream, zone, collector, channel, ...reportRanges(filters, today) };
+}
+
+export function isWholeCounty({ stream, zone, collector }: Scope): boolean {
+  return !stream && !zone && !collector;
+}
+
+export function equalsIfSet(column: Column, value: string | undefined): SQL | undefined {
+  return value === undefined ? undefined : eq(column, value);
+}
+
+/** The stream, zone and collector filters, on any table that has the three. */
+export function matchesFilters(table: Dimensions, scope: Scope): SQL | undefined {
+  return and(
+    equalsIfSet(table.streamId, scope.stream),
+    equalsIfSet(table.zoneId, scope.zone),
+    equalsIfSet(table.collectorId, scope.collector),
+  );
+}
+
+/** The rows of a totals table that make up the scope: those of the `coarse` grain, unless a filter needs detail. */
+export function totalsIn(
+  table: Dimensions & { grain: Column; day: Column },
+  scope: Scope,
+  coarse: Grain,
+): SQL | undefined {
+  return and(
+    eq(table.grain, isWholeCounty(scope) ? coarse : "detail"),
+    between(table.day, scope.range.from, scope.range.to),
+    matchesFilters(table, scope),
+  );
+}
+
+/** A sum that is zero over no rows, and arrives as a number. */
+export function total(value: Column | SQL, where?: SQL): SQL<number> {
+  return sql<number>`coalesce(sum(${value})${where && sql` filter (where ${where})`}, 0)::bigint`;
+}
+
+/** Every query of `read` sees the same moment, whatever is paid meanwhile. */
+export function inReportSnapshot<Result>(reportDb: Db, read: (db: Db) => Promise<Result>): Promise<Result> {
+  return inSnapshot({ db: reportDb }, async ({ db }) => {
+    // Compiling one of these queries takes longer than running it.
+    await db.execute(sql`set local jit = off`);
+    return read(db);
+  });
+}

@@ -1,0 +1,108 @@
+import { type Api, EXPORT_ROWS_HEADER, type Input, type ReportFilters } from "@county-revenue/core";
+import { parse } from "csv-parse/sync";
+import { sql } from "drizzle-orm";
+import { getTableConfig } from "drizzle-orm/pg-core";
+import fc from "fast-check";
+import { expect } from "vitest";
+import { type Db, queryRows } from "@/lib/db/database";
+import { TOTALS_TABLES } from "@/lib/reports/rebuild";
+import { type Books, expectedReport, sum } from "./expected";
+
+export async function exportRows(api: Api, input: Input<"exportReport">) {
+  const response = await api.exportReport(input);
+  const rows: Record<string, string>[] = parse(await response.text(), {
+    columns: true,
+    record_delimiter: "\r\n",
+  });
+  expect(rows).toHaveLength(Number(response.headers.get(EXPORT_ROWS_HEADER)));
+  return rows;
+}
+
+const centsIn = (row: Record<string, string>, column = "Amount (KES)") =>
+  Number(row[column].replace(".", ""));
+
+/** Holds a report and its four exports against the raw rows, and against each other. Returns the report. */
+export async function tieOut(books: Books, viewer: { id: string; api: Api }, filters: ReportFilters) {
+  const { api } = viewer;
+  const report = await api.getReport({ ...filters, limit: 500 });
+  const { range, previousRange, generatedAt, overdue, ...figures } = report;
+  const expected = expectedReport(books, viewer.id, filters, report);
+  expect(figures).toEqual(expected.figures);
+
+  const owing = expected.overdue.map((bill) => [bill.number, bill.owed, bill.late]);
+  expect(overdue.items.map((bill) => [bill.number, bill.balanceCents, bill.daysOverdue])).toEqual(
+    owing.slice(0, 500),
+  );
+  const owingRows = await exportRows(api, { ...filters, table: "overdue" });
+  expect(
+    owingRows.map((row) => [row.Bill, centsIn(row, "Balance (KES)"), Number(row["Days overdue"])]),
+  ).toEqual(owing);
+
+  const receiptRows = await exportRows(api, { ...filters, table: "receipts" });
+  expect(receiptRows.map((row) => [row.Receipt, row.Issued.slice(0, 10), centsIn(row)])).toEqual(
+    expected.issued.map((receipt) => [receipt.number, receipt.day, receipt.amountCents]),
+  );
+
+  const summary = await exportRows(api, { ...filters, table: "summary" });
+  const sectionSum = (section: string) =>
+    sum(summary.filter((row) => row.Section === section).map((row) => centsIn(row)));
+  for (const section of ["By stream", "By zone", "By collector", "By channel", "By day"]) {
+    expect([section, sectionSum(section)]).toEqual([section, report.totals.collectedCents]);
+  }
+  expect(centsIn(summary[0])).toBe(sum(receiptRows.map((row) => centsIn(row))));
+  expect(sectionSum("Overdue")).toBe(sum(expected.overdue.map((bill) => bill.owed)));
+
+  const adjustments = await exportRows(api, { ...filters, table: "adjustments" });
+  expect(adjustments.map((row) => `${row.Type} ${centsIn(row)}`).sort()).toEqual(
+    [
+      ...expected.waived.map((penalty) => `Waiver ${penalty.amountCents}`),
+      ...expected.cancelled.map((bill) => `Cancellation ${bill.charged}`),
+    ].sort(),
+  );
+  return report;
+}
+
+/** Filters that an official could choose, with dates among `days`. */
+export function anyFilters(books: Books, days: string[]): fc.Arbitrary<ReportFilters> {
+  const sometimes = <Value>(values: readonly Value[]) =>
+    fc.oneof(
+      { weight: 2, arbitrary: fc.constant(undefined) },
+      { weight: 1, arbitrary: fc.constantFrom(...values) },
+    );
+  // By name, since ids differ from run to run.
+  const ids = (rows: { id: string; name: string }[]) =>
+    rows.toSorted((first, second) => first.name.localeCompare(second.name)).map((row) => row.id);
+  const day = fc.constantFrom(...days);
+  const range = fc.oneof(
+    fc.record({ period: fc.constantFrom("today", "week", "month", "quarter", "year") }),
+    fc.tuple(day, day).map((pair) => ({ from: pair.toSorted()[0], to: pair.toSorted()[1] })),
+    day.map((date) => ({ from: date, to: date })),
+  );
+  const narrowing = fc.record({
+    stream: sometimes(ids(books.streams)),
+    zone: sometimes(ids(books.zones)),
+    collector: sometimes(ids(books.users)),
+    channel: sometimes(["prompt", "paybill"] as const),
+  });
+  return fc.tuple(range, narrowing).map(([dates, rest]) => ({ ...dates, ...rest }));
+}
+
+/** Every running total that is not zero, with its slots added together. */
+export async function keptTotals(db: Db) {
+  const kept: Record<string, unknown[]> = {};
+  for (const table of TOTALS_TABLES) {
+    const rows = await queryRows<{ total: Record<string, unknown> }>(
+      db,
+      sql`select to_jsonb(t) - 'slot' as total from ${table} t`,
+    );
+    const sums = new Map<string, number>();
+    for (const { total } of rows) {
+      const key = Object.values(total).filter((value) => typeof value !== "number");
+      for (const [name, value] of Object.entries(total)) {
+        if (typeof value === "number") sums.set(`${key} ${name}`, (sums.get(`${key} ${name}`) ?? 0) + value);
+      }
+    }
+    kept[getTableConfig(table).name] = [...sums].filter(([, value]) => value !== 0).sort();
+  }
+  return kept;
+}
