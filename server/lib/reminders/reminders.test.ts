@@ -1,0 +1,90 @@
+import { randomUUID } from "node:crypto";
+import { DAY_MS, MAX_BILLS_PER_REMINDER } from "@county-revenue/core";
+import { expect, test } from "vitest";
+import { startCounty } from "@/test/county";
+import { addBill, recordPayment } from "@/test/records";
+
+const LIMIT = { status: 429, message: "A reminder was already sent today." };
+
+test("a reminder tells the payer how to pay, and the next waits a rolling 24 hours", async () => {
+  const county = await startCounty();
+  const { api } = county.collector;
+  const { id: billId, payCode } = await addBill(county);
+  expect(await api.remindAboutBill({ billId })).toMatchObject({ status: "queued", phone: "254712345678" });
+  await county.work();
+
+  const text = `Sample County: KES 150.00 for Stall 14 is due 25 Nov 2026. Pay by M-Pesa Paybill 600000, account ${payCode}.`;
+  expect(county.sms.sent).toMatchObject([{ to: "254712345678", text }]);
+  await county.skip(DAY_MS - 1);
+  await expect(api.remindAboutBill({ billId })).rejects.toMatchObject(LIMIT);
+  await county.skip(1);
+  await api.remindAboutBill({ billId });
+  expect((await api.listReminders({ billId })).items).toMatchObject([
+    { status: "queued" },
+    { status: "sent" },
+  ]);
+});
+
+test("of several requests at once, one sends", async () => {
+  const county = await startCounty();
+  const { id: billId, payerId } = await addBill(county);
+  const outcomes = await Promise.allSettled(
+    [county.collector, county.official].flatMap(({ api }) => [
+      api.remindAboutBill({ billId }),
+      api.remindPayer({ payerId }),
+    ]),
+  );
+  await county.work();
+  expect(outcomes.filter(({ status }) => status === "rejected")).toMatchObject(
+    Array(3).fill({ reason: LIMIT }),
+  );
+  expect(county.sms.sent).toHaveLength(1);
+});
+
+test("a retry with the same id gets the same reminder and not the limit", async () => {
+  const county = await startCounty();
+  const request = { id: randomUUID(), billId: (await addBill(county)).id };
+  const first = await county.collector.api.remindAboutBill(request);
+  expect(await county.collector.api.remindAboutBill(request)).toEqual(first);
+});
+
+test("a failed SMS frees the 24 hours, and a delayed one does not", async () => {
+  const county = await startCounty();
+  const { api } = county.collector;
+  const { id: billId } = await addBill(county);
+  county.sms.state = "rejecting";
+  await api.remindAboutBill({ billId });
+  await county.work();
+
+  county.sms.state = "down";
+  await api.remindAboutBill({ billId });
+  await county.work();
+  await expect(api.remindAboutBill({ billId })).rejects.toMatchObject(LIMIT);
+  expect((await api.listReminders({})).items).toMatchObject([{ status: "queued" }, { status: "failed" }]);
+});
+
+test("one SMS covers a payer's eligible bills, the earliest due first, up to a bound", async () => {
+  const county = await startCounty();
+  const { api } = county.collector;
+  const paid = await addBill(county);
+  const { payerId, streamId } = paid;
+  await recordPayment(county, paid.id, 15_000);
+  await expect(api.remindAboutBill({ billId: paid.id })).rejects.toMatchObject({ code: "bill_paid" });
+  await expect(api.remindPayer({ payerId })).rejects.toMatchObject({ code: "nothing_to_remind" });
+
+  const reminded = await addBill(county, { payerId, streamId });
+  await api.remindAboutBill({ billId: reminded.id });
+  const latest = await addBill(county, { payerId, streamId, dueDate: "2027-01-01" });
+  const earliest = [];
+  for (let n = 0; n < MAX_BILLS_PER_REMINDER; n++)
+    earliest.push(await addBill(county, { payerId, streamId }));
+
+  expect((await api.remindPayer({ payerId })).items.map(({ billId }) => billId)).toEqual(
+    earliest.map(({ id }) => id),
+  );
+  await county.work();
+  expect(county.sms.sent).toHaveLength(2);
+  for (const { payCode } of earliest) expect(county.sms.sent[1].text).toContain(payCode);
+  expect((await api.remindPayer({ payerId })).items).toMatchObject([{ billId: latest.id }]);
+  await expect(api.remindPayer({ payerId })).rejects.toMatchObject(LIMIT);
+});
