@@ -47,7 +47,9 @@ body {
     var(--ground);
   color: var(--text);
   font:
-    0.9375rem/1.45 system-ui,
+    0.9375rem/1.45 -apple-system,
+    "Segoe UI",
+    Roboto,
     sans-serif;
   font-variant-numeric: tabular-nums;
   overflow-wrap: anywhere;
@@ -62,6 +64,7 @@ h3 {
 
 h1 {
   font-size: 1.75rem;
+  font-weight: 600;
 }
 
 h2 {

@@ -1,6 +1,6 @@
 .page {
   display: grid;
-  grid-template: "intro" "app" "payer" "inboxes" / minmax(0, 1fr);
+  grid-template: "intro" "app" "mail" "payer" "sms" / minmax(0, 1fr);
   gap: 16px;
   max-width: 1400px;
   margin: auto;
@@ -61,11 +61,19 @@
   grid-area: payer;
 }
 
-.inboxes {
-  grid-area: inboxes;
+.mail,
+.sms {
   display: grid;
-  grid-auto-rows: minmax(0, auto);
-  gap: 12px;
+  grid-template-rows: minmax(0, 1fr);
+}
+
+.mail {
+  grid-area: mail;
+  --list-height: 140px;
+}
+
+.sms {
+  grid-area: sms;
   --list-height: 320px;
 }
 
@@ -82,7 +90,7 @@
 
 @media (min-width: 820px) {
   .page {
-    grid-template: "app intro" auto "app payer" auto "app inboxes" 1fr / auto minmax(0, 1fr);
+    grid-template: "app intro" auto "app mail" auto "app payer" auto "app sms" 1fr / auto minmax(0, 1fr);
     column-gap: 28px;
   }
 
@@ -94,7 +102,10 @@
 
 @media (min-width: 1180px) {
   .page {
-    grid-template: "app intro intro" auto "app payer inboxes" minmax(0, 1fr) / auto 360px minmax(0, 1fr);
+    grid-template: "app intro intro" auto "app payer mail" minmax(0, 2fr) "app payer sms" minmax(
+        0,
+        3fr
+      ) / auto 360px minmax(0, 1fr);
     height: 896px;
     gap: 16px;
   }
@@ -103,8 +114,8 @@
     margin-right: 12px;
   }
 
-  .inboxes {
-    grid-template-rows: minmax(0, 2fr) minmax(0, 3fr);
+  .mail,
+  .sms {
     --list-height: none;
   }
 }

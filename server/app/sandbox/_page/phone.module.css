@@ -84,6 +84,10 @@
   line-height: 1.2;
 }
 
+.choices > button:last-child:nth-child(odd) {
+  grid-column: span 2;
+}
+
 .form {
   padding: 4px;
 }
