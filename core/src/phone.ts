@@ -5,7 +5,7 @@ const TYPED_PHONE = /^(?:0|\+254)([17]\d{8})$/;
 const STORED_PHONE = /^254[17]\d{8}$/;
 
 // Contact lists wrap a copied number in invisible direction marks, and use their own hyphens.
-const SEPARATORS = /[\s\u200e\u200f\u202a-\u202e\u2010-\u2013-]/g;
+const SEPARATORS = /[\s\u200b\u200e\u200f\u202a-\u202e\u2066-\u2069\u2010-\u2013-]/g;
 
 /** `07…`, `01…` or `+254…` as a person types it, in the stored form `254…`; otherwise null. */
 export function parseTypedPhone(text: string): string | null {

@@ -21,7 +21,7 @@ export function isGsmText(text: string): boolean {
 /** One character outside GSM-7 would cut a part from 160 characters to 70. */
 function toGsm(text: string): string {
   return withoutAccents(text)
-    .replace(/[‘’`]/g, "'")
+    .replace(/[‘’ʼ`]/g, "'")
     .replace(/[“”]/g, '"')
     .replace(/[–—\\|]/g, "-")
     .replace(/\s+/g, " ")

@@ -1,12 +1,17 @@
+/** Normalising can turn one character into eighteen, and a key must fit an index and a cursor. */
+const MAX_KEY_LENGTH = 120;
+
 export function withoutAccents(text: string): string {
   return text.normalize("NFKD").replace(/[\u0300-\u036f]/g, "");
 }
 
 /** What makes two spellings the same: `KDA 123A` is `kda123a`, and `Ng’ang’a` is `nganga`. */
 export function matchKey(text: string): string {
-  return withoutAccents(text)
+  const letters = withoutAccents(text)
     .toLowerCase()
-    .replace(/[^\p{L}\p{N}]/gu, "");
+    // U+02BC is the apostrophe of Swahili spelling, which Unicode counts as a letter.
+    .replace(/[^\p{L}\p{N}]|\u02bc/gu, "");
+  return letters.length > MAX_KEY_LENGTH ? [...letters].slice(0, MAX_KEY_LENGTH).join("") : letters;
 }
 
 /** Removes emails and every run of six or more digits: phones, ID numbers, codes, gateway request ids. */

@@ -91,7 +91,7 @@ export function numberParameter(label: string, min: number, max: number): z.ZodT
 export const flagParameter = z.union([z.boolean(), z.stringbool()]);
 
 export const paging = {
-  cursor: text("Cursor", 500).optional(),
+  cursor: text("Cursor", 1000).optional(),
   limit: numberParameter("Limit", 1, MAX_PAGE_SIZE).default(DEFAULT_PAGE_SIZE),
 };
 
