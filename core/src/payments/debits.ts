@@ -18,28 +18,39 @@ export interface PromptedPayment {
   doubtful: boolean;
 }
 
-/** Where the debit's code already stands in the books. */
-export type CodeStanding =
-  | { where: "nowhere" }
-  | { where: "payment"; amountCents: number; isThisPrompt: boolean }
-  | { where: "held"; isThisPrompt: boolean; awaitsBill: boolean };
+/** Where a debit's code already stands in the books: on a payment, or on held money. */
+export interface KnownCode {
+  /** This very prompt brought it. */
+  fromThisPrompt: boolean;
+  /** It paid this prompt's bill. */
+  onThisBill: boolean;
+  /** It is held only because nothing said which bill it was for. */
+  awaitsBill: boolean;
+}
 
 export type DebitVerdict =
-  | { action: "ignore" }
-  | { action: "settle_prompt" }
-  | { action: "fill_in_code" }
-  | { action: "new_payment" }
+  | { action: "ignore" | "settle_prompt" | "fill_in_code" | "new_payment" | "question_receipt" }
   | { action: "hold"; kind: HeldKind };
 
-function judgeKnownCode(debit: Debit, known: Exclude<CodeStanding, { where: "nowhere" }>): DebitVerdict {
-  // A notice or statement row repeats a debit by its code alone. A callback ties the code to one prompt.
-  const isRepeat = debit.source !== "callback" || known.isThisPrompt;
-  return isRepeat ? { action: "ignore" } : { action: "hold", kind: "duplicate_code" };
+/** A query's "paid", which names no code. */
+function judgeUncoded(debit: Debit, prompt: PromptedPayment | null): DebitVerdict {
+  if (!prompt || prompt.status === "success" || prompt.doubtful) return { action: "ignore" };
+  const amountAgrees = (debit.amountCents ?? prompt.amountCents) === prompt.amountCents;
+  return amountAgrees ? { action: "settle_prompt" } : { action: "hold", kind: "amount_mismatch" };
+}
+
+function judgeKnownCode(debit: Debit, prompt: PromptedPayment | null, known: KnownCode): DebitVerdict {
+  // A notice or statement row repeats a debit by its code alone. Only a callback ties a code to one prompt.
+  if (!prompt || debit.source !== "callback" || known.fromThisPrompt) return { action: "ignore" };
+  if (prompt.status !== "success") return { action: "hold", kind: "duplicate_code" };
+  if (prompt.transactionCode === null) return { action: "question_receipt" };
+  // The prompt's second debit, which is already a payment of its own.
+  return known.onThisBill ? { action: "ignore" } : { action: "hold", kind: "duplicate_code" };
 }
 
 function judgeNewCode(debit: Debit, prompt: PromptedPayment): DebitVerdict {
   if (prompt.transactionCode !== null) return { action: "new_payment" };
-  const amountAgrees = debit.amountCents === prompt.amountCents;
+  const amountAgrees = (debit.amountCents ?? prompt.amountCents) === prompt.amountCents;
   // Anyone can type a prompt's account into Paybill, so another amount is simply another payment.
   if (!amountAgrees && debit.source !== "callback") return { action: "new_payment" };
   if (prompt.status === "success") return { action: "fill_in_code" };
@@ -52,16 +63,11 @@ function judgeNewCode(debit: Debit, prompt: PromptedPayment): DebitVerdict {
  */
 export function judgeDebit(
   debit: Debit,
-  context: { prompt: PromptedPayment | null; hasBill: boolean; code: CodeStanding },
+  { prompt, hasBill, known }: { prompt: PromptedPayment | null; hasBill: boolean; known: KnownCode | null },
 ): DebitVerdict {
-  const { prompt, code } = context;
-  if (debit.code === null) {
-    const settles = prompt !== null && prompt.status !== "success" && !prompt.doubtful;
-    return { action: settles ? "settle_prompt" : "ignore" };
-  }
-  // Money held for want of a bill is claimed by the first message that names one.
-  const isClaimed = code.where === "held" && code.awaitsBill && context.hasBill;
-  if (code.where !== "nowhere" && !isClaimed) return judgeKnownCode(debit, code);
+  if (debit.code === null) return judgeUncoded(debit, prompt);
+  const claimsHeldMoney = prompt !== null && known?.awaitsBill;
+  if (known && !claimsHeldMoney) return judgeKnownCode(debit, prompt, known);
   if (prompt) return judgeNewCode(debit, prompt);
-  return context.hasBill ? { action: "new_payment" } : { action: "hold", kind: "unmatched" };
+  return hasBill ? { action: "new_payment" } : { action: "hold", kind: "unmatched" };
 }

@@ -1,3 +1,5 @@
+import { invalidInput } from "../refusals";
+
 /** Money that arrived and has no receipt. An official decides where it goes. */
 export const HELD_KINDS = ["amount_mismatch", "duplicate_code", "unmatched"] as const;
 
@@ -25,4 +27,27 @@ export const SHARED_PHONE_REFERENCES = 5;
 
 export function isHeld(kind: ReviewKind): kind is HeldKind {
   return HELD_KINDS.some((held) => held === kind);
+}
+
+/** How an item ends, given what the official chose. Held money is never just closed, so it cannot vanish. */
+export function reviewOutcome(
+  item: { kind: ReviewKind; amountCents: number },
+  choice: { billId?: string; outcome?: ReviewOutcome },
+): ReviewOutcome {
+  const held = isHeld(item.kind);
+  const outcome = choice.outcome ?? (choice.billId ? "assigned" : held ? "refund_due" : "closed");
+  if (!held && outcome !== "closed")
+    throw invalidInput("outcome", "This item holds no money, so it can only be closed.");
+  if (held && outcome === "closed") {
+    throw invalidInput(
+      "outcome",
+      "Held money must go onto a bill, be a refund due, or be marked never received.",
+    );
+  }
+  if ((outcome === "assigned") !== Boolean(choice.billId)) {
+    throw invalidInput("billId", "Give a bill when, and only when, the money goes onto one.");
+  }
+  if (outcome === "assigned" && item.amountCents <= 0)
+    throw invalidInput("billId", "There is no amount to put on a bill.");
+  return outcome;
 }

@@ -30,6 +30,7 @@ export const verifyMessages = {
   notFound: "Not found",
   unknown: "M-Pesa has not confirmed this payment yet. Do not treat it as paid or failed.",
   held: "This money was received and is not yet on a bill. An official will review it.",
+  refundDue: "This money was received, is on no bill, and is due to be refunded.",
   alreadyUsed: (billNumber: string): string => `Already used on bill ${billNumber}`,
   /** Leads with the date and reference, because a payer can show an old SMS again. */
   found: (payment: {

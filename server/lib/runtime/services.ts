@@ -41,6 +41,11 @@ export interface StaffServices extends Services {
   actor: Actor;
 }
 
+/** For work that a user's request sets off but M-Pesa decides: it has no zone scope, and is audited as no one's. */
+export function asServer({ actor, ...services }: Services & { actor?: Actor }): Services {
+  return services;
+}
+
 export async function createServices(parts: ServiceParts): Promise<Services> {
   const paymentChanges = new EventEmitter().setMaxListeners(0);
   await parts.database.listen("payment_changed", (paymentId) => paymentChanges.emit(paymentId));

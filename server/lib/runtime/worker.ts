@@ -1,6 +1,8 @@
 import { MINUTE_MS, SECOND_MS } from "@county-revenue/core";
 import { pruneAccessRecords } from "@/lib/auth/sessions";
 import { deliverMessages } from "@/lib/outbox/deliver";
+import { sweepTimeouts } from "@/lib/payments/queries";
+import { timeOutPrompts } from "@/lib/payments/timeouts";
 import type { Services } from "./services";
 
 interface Job {
@@ -14,6 +16,8 @@ interface Job {
 // Each job is safe to run on every server process at once, and has its own loop, so that an outage
 // of one gateway delays no other job.
 const JOBS: Job[] = [
+  { name: "time out prompts", everyMs: SECOND_MS, run: timeOutPrompts },
+  { name: "query timeouts", everyMs: SECOND_MS, run: sweepTimeouts },
   { name: "send mail", everyMs: SECOND_MS, wakeOn: "mail_queued", run: (s) => deliverMessages(s, "mail") },
   { name: "send SMS", everyMs: SECOND_MS, wakeOn: "sms_queued", run: (s) => deliverMessages(s, "sms") },
   { name: "prune access records", everyMs: 10 * MINUTE_MS, run: pruneAccessRecords },

@@ -1,0 +1,30 @@
+import { notFound, parseInput } from "@county-revenue/core";
+import { eq } from "drizzle-orm";
+import { hashSecret } from "@/lib/auth/secrets";
+import { payments } from "@/lib/db/schema";
+import { paybillNoticeBody, promptCallbackBody } from "@/lib/gateways/mpesa/inbound";
+import type { Services } from "@/lib/runtime/services";
+import { declinePrompt } from "./decline";
+import { markAccepted } from "./push";
+import { settleAccountDebit, settlePromptDebit } from "./settle";
+
+/** Returns only once the result is committed, since M-Pesa promises no second delivery. */
+export async function receivePromptResult(services: Services, secret: string, body: unknown): Promise<void> {
+  const [payment] = await services.db
+    .select()
+    .from(payments)
+    .where(eq(payments.callbackSecretHash, hashSecret(secret)));
+  if (!payment) throw notFound("Callback address");
+
+  const { requestId, ...result } = parseInput(promptCallbackBody, body);
+  if (result.outcome === "paid")
+    await settlePromptDebit(services, payment, { ...result, source: "callback" });
+  if (result.outcome === "declined") await declinePrompt(services, payment.id, result);
+  if (requestId && !payment.gatewayRequestId) await markAccepted(services, payment.id, requestId);
+}
+
+export async function receivePaybillNotice(services: Services, token: string, body: unknown): Promise<void> {
+  // Comparing hashes keeps the time taken from telling anything about the token.
+  if (hashSecret(token) !== hashSecret(services.site.paybillToken)) throw notFound("Callback address");
+  await settleAccountDebit(services, { ...parseInput(paybillNoticeBody, body), source: "notice" });
+}

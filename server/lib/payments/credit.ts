@@ -1,0 +1,121 @@
+import { billBalance, formatKes, type PaymentSource, statusesBefore } from "@county-revenue/core";
+import { and, eq, inArray } from "drizzle-orm";
+import { audit } from "@/lib/audit/record";
+import { adjustBill, type BillRow } from "@/lib/bills/ledger";
+import { takeNumber } from "@/lib/bills/numbering";
+import { onlyRow } from "@/lib/db/database";
+import { payers, payments, receipts } from "@/lib/db/schema";
+import { queueReceiptSms } from "@/lib/receipts/sms";
+import { watchSharedPhone } from "@/lib/review/sharedPhone";
+import type { Services } from "@/lib/runtime/services";
+import type { PaymentRow } from "./views";
+
+export interface Credit {
+  source: PaymentSource;
+  code: string | null;
+  amountCents: number;
+  paidAt: Date | null;
+}
+
+type PayerRow = typeof payers.$inferSelect;
+type SuccessFields = Pick<
+  PaymentRow,
+  "status" | "source" | "transactionCode" | "amountCents" | "settledAt" | "paidAt"
+>;
+
+function asSuccess({ source, code, amountCents, paidAt }: Credit, now: Date): SuccessFields {
+  return {
+    status: "success",
+    source,
+    transactionCode: code,
+    amountCents,
+    settledAt: now,
+    paidAt: paidAt ?? now,
+  };
+}
+
+async function payerOf({ db }: Services, bill: BillRow): Promise<PayerRow> {
+  return onlyRow(await db.select().from(payers).where(eq(payers.id, bill.payerId)));
+}
+
+/** Money is never trimmed: the whole amount is receipted, even on a bill that is paid or cancelled. */
+async function issueReceipt(
+  tx: Services,
+  bill: BillRow,
+  payer: PayerRow,
+  payment: PaymentRow,
+): Promise<void> {
+  const { id: paymentId, amountCents, collectorId, channel, transactionCode, source } = payment;
+  const detail = `${formatKes(amountCents)} on ${bill.number}, code ${transactionCode ?? "awaited"}, by ${source}`;
+  await audit(tx, "payment.success", paymentId, detail);
+  if (channel === "prompt") await watchSharedPhone(tx, payment, bill);
+  const credited = await adjustBill(tx, bill, { paidCents: amountCents });
+
+  const issuedAt = tx.clock.now();
+  const receipt = onlyRow(
+    await tx.db
+      .insert(receipts)
+      .values({
+        number: await takeNumber(tx.db, "RC", issuedAt),
+        issuedAt,
+        paymentId,
+        amountCents,
+        collectorId,
+        channel,
+        billId: bill.id,
+        streamId: bill.streamId,
+        zoneId: bill.zoneId,
+        payerName: payer.name,
+        balanceAfterCents: billBalance(credited),
+      })
+      .returning(),
+  );
+  await queueReceiptSms(tx, { ...receipt, reference: bill.reference, phone: payment.phone, transactionCode });
+}
+
+/** Makes a prompt a success. The bill and the prompt must be locked. */
+export async function creditPrompt(
+  tx: Services,
+  bill: BillRow,
+  prompt: PaymentRow,
+  credit: Credit,
+): Promise<void> {
+  // Without M-Pesa's own time, the prompt's is the nearest: a query may come a day later.
+  const success = asSuccess({ ...credit, paidAt: credit.paidAt ?? prompt.createdAt }, tx.clock.now());
+  const payment = onlyRow(
+    await tx.db
+      .update(payments)
+      .set({ ...success, declineKind: null, failureReason: null, nextQueryAt: null })
+      .where(and(eq(payments.id, prompt.id), inArray(payments.status, [...statusesBefore("success")])))
+      .returning(),
+  );
+  await issueReceipt(tx, bill, await payerOf(tx, bill), payment);
+}
+
+/**
+ * Records money that no waiting prompt accounts for. If it came through a prompt, it takes that prompt's
+ * phone and collector; otherwise it is Paybill, whose phones are masked, and takes the bill's.
+ */
+export async function creditNewPayment(
+  tx: Services,
+  bill: BillRow,
+  credit: Credit,
+  through: PaymentRow | null,
+): Promise<void> {
+  const now = tx.clock.now();
+  const payer = await payerOf(tx, bill);
+  const payment = onlyRow(
+    await tx.db
+      .insert(payments)
+      .values({
+        ...asSuccess(credit, now),
+        billId: bill.id,
+        createdAt: now,
+        channel: through ? "prompt" : "paybill",
+        phone: (through ?? payer).phone,
+        collectorId: (through ?? bill).collectorId,
+      })
+      .returning(),
+  );
+  await issueReceipt(tx, bill, payer, payment);
+}

@@ -1,0 +1,42 @@
+import { describeDecline, nairobiDay, statusesBefore } from "@county-revenue/core";
+import { and, eq, inArray } from "drizzle-orm";
+import { audit } from "@/lib/audit/record";
+import { payments } from "@/lib/db/schema";
+import { transact } from "@/lib/db/transact";
+import type { Declined } from "@/lib/gateways/mpesa/gateway";
+import { raiseReviewItem } from "@/lib/review/raise";
+import type { Services } from "@/lib/runtime/services";
+
+/** Ends a prompt that took no money. It changes nothing if the prompt has already ended. */
+export async function declinePrompt(
+  services: Services,
+  paymentId: string,
+  { kind, words }: Omit<Declined, "outcome">,
+): Promise<void> {
+  const { status, reason, countyFault } = describeDecline(kind);
+  const failureReason = kind === "other" && words ? words : reason;
+  // Once M-Pesa has reported money for a prompt, only an official may say that it paid nothing.
+  const mayDecide = kind === "closed_on_review" ? undefined : eq(payments.doubtful, false);
+
+  await transact(services, async (tx) => {
+    const now = tx.clock.now();
+    const [declined] = await tx.db
+      .update(payments)
+      .set({ status, failureReason, declineKind: kind, settledAt: now, nextQueryAt: null })
+      .where(
+        and(eq(payments.id, paymentId), inArray(payments.status, [...statusesBefore(status)]), mayDecide),
+      )
+      .returning();
+    if (!declined) return;
+    await audit(tx, `payment.${status}`, paymentId, failureReason);
+    if (!countyFault) return;
+    await raiseReviewItem(tx, {
+      kind: "gateway_fault",
+      // One item a day, however many prompts the fault stops.
+      subject: nairobiDay(now),
+      amountCents: 0,
+      detail: `M-Pesa is refusing prompts because of the county's set-up${words ? ` (${words})` : ""}. Ask ICT to run the check command.`,
+      paymentId,
+    });
+  });
+}

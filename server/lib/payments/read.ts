@@ -1,0 +1,89 @@
+import {
+  holdsZone,
+  isLive,
+  isUnresolved,
+  LIVE_STATUSES,
+  notFound,
+  type Page,
+  type ParsedInput,
+  type Payment,
+  promptExpiry,
+  SECOND_MS,
+} from "@county-revenue/core";
+import { and, eq, sql } from "drizzle-orm";
+import { inActorZones } from "@/lib/auth/scope";
+import { preparedOnce } from "@/lib/db/database";
+import { pager } from "@/lib/db/paging";
+import { bills, payments } from "@/lib/db/schema";
+import { isOneOf } from "@/lib/db/schema/columns";
+import type { StaffServices } from "@/lib/runtime/services";
+import { isLivePayment, timeOutPrompts } from "./timeouts";
+import { type PaymentView, selectPayments, toPayment } from "./views";
+
+const paymentById = preparedOnce((db) =>
+  selectPayments(db)
+    .where(eq(payments.id, sql.placeholder("paymentId")))
+    .prepare("payment_by_id"),
+);
+
+/** Oldest first, and none for a bill outside the actor's zones. */
+export function paymentsOnBill({ db, actor }: StaffServices, billId: string): Promise<PaymentView[]> {
+  return selectPayments(db)
+    .where(and(eq(payments.billId, billId), inActorZones(actor, bills.zoneId)))
+    .orderBy(payments.position);
+}
+
+async function readPayment(services: StaffServices, paymentId: string): Promise<Payment> {
+  const [view] = await paymentById(services.db).execute({ paymentId });
+  if (!view || !holdsZone(services.actor, view.zoneId)) throw notFound("Payment");
+  const { status, createdAt } = view.payment;
+  if (!isLive(status) || services.clock.now() < promptExpiry(createdAt)) return toPayment(view);
+  await timeOutPrompts(services, eq(payments.id, paymentId));
+  return readPayment(services, paymentId);
+}
+
+/** Reads only our own database. With `wait`, it holds no connection while it waits for a notification. */
+export async function pollPayment(
+  services: StaffServices,
+  { paymentId, wait, seen }: ParsedInput<"getPayment">,
+): Promise<Payment> {
+  if (!wait) return readPayment(services, paymentId);
+
+  let wake = (): void => undefined;
+  const woken = new Promise<void>((resolve) => (wake = resolve));
+  const timer = setTimeout(wake, wait * SECOND_MS);
+  // Listening starts before the read, so that a change between the two is not missed.
+  services.paymentChanges.once(paymentId, wake);
+  try {
+    const payment = await readPayment(services, paymentId);
+    const isNews = seen ? payment.status !== seen : !isUnresolved(payment.status);
+    if (isNews || payment.status === "success") return payment;
+    await woken;
+    return await readPayment(services, paymentId);
+  } finally {
+    clearTimeout(timer);
+    services.paymentChanges.off(paymentId, wake);
+  }
+}
+
+const IN_STATE = { live: isLivePayment, unresolved: isOneOf(payments.status, [...LIVE_STATUSES, "timeout"]) };
+
+export async function listPayments(
+  { db, actor }: StaffServices,
+  { billId, state, mine, ...paging }: ParsedInput<"listPayments">,
+): Promise<Page<Payment>> {
+  const pages = pager(paging, "desc", [[payments.position, "integer"]]);
+  const rows = await selectPayments(db)
+    .where(
+      and(
+        inActorZones(actor, bills.zoneId),
+        billId ? eq(payments.billId, billId) : undefined,
+        mine ? eq(payments.collectorId, actor.id) : undefined,
+        state && IN_STATE[state],
+        pages.after,
+      ),
+    )
+    .orderBy(...pages.orderBy)
+    .limit(pages.limit);
+  return pages.page(rows, (row) => [row.payment.position], toPayment);
+}

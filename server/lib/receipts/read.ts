@@ -1,0 +1,60 @@
+import {
+  holdsZone,
+  notFound,
+  type Page,
+  type ParsedInput,
+  type Receipt,
+  reportedCollector,
+} from "@county-revenue/core";
+import { and, eq, gte, lte, sql } from "drizzle-orm";
+import { inActorZones } from "@/lib/auth/scope";
+import { preparedOnce } from "@/lib/db/database";
+import { pager } from "@/lib/db/paging";
+import { receipts } from "@/lib/db/schema";
+import type { StaffServices } from "@/lib/runtime/services";
+import { selectReceipts, toReceipt } from "./views";
+
+const receiptById = preparedOnce((db) =>
+  selectReceipts(db)
+    .where(eq(receipts.id, sql.placeholder("receiptId")))
+    .prepare("receipt_by_id"),
+);
+
+const nairobiHour = sql`extract(hour from ${receipts.issuedAt} at time zone 'Africa/Nairobi')`;
+
+/** A collector who has moved zone keeps the receipts behind their own past totals. */
+export async function getReceipt({ db, actor }: StaffServices, receiptId: string): Promise<Receipt> {
+  const [view] = await receiptById(db).execute({ receiptId });
+  if (!view || !(holdsZone(actor, view.receipt.zoneId) || view.receipt.collectorId === actor.id)) {
+    throw notFound("Receipt");
+  }
+  return toReceipt(view);
+}
+
+export async function listReceipts(
+  { db, actor }: StaffServices,
+  { from, to, hour, stream, zone, collector, channel, billId, ...paging }: ParsedInput<"listReceipts">,
+): Promise<Page<Receipt>> {
+  const collectorId = collector && reportedCollector(actor, collector);
+  const pages = pager(paging, "desc", [
+    [receipts.issuedOn, "day"],
+    [receipts.position, "integer"],
+  ]);
+  const rows = await selectReceipts(db)
+    .where(
+      and(
+        collectorId ? eq(receipts.collectorId, collectorId) : inActorZones(actor, receipts.zoneId),
+        from ? gte(receipts.issuedOn, from) : undefined,
+        to ? lte(receipts.issuedOn, to) : undefined,
+        hour === undefined ? undefined : eq(nairobiHour, hour),
+        stream ? eq(receipts.streamId, stream) : undefined,
+        zone ? eq(receipts.zoneId, zone) : undefined,
+        billId ? eq(receipts.billId, billId) : undefined,
+        channel && eq(receipts.channel, channel),
+        pages.after,
+      ),
+    )
+    .orderBy(...pages.orderBy)
+    .limit(pages.limit);
+  return pages.page(rows, ({ receipt }) => [receipt.issuedOn, receipt.position], toReceipt);
+}

@@ -1,0 +1,42 @@
+import {
+  nairobiDay,
+  type ParsedInput,
+  type Receipt,
+  RECEIPT_RESENDS_PER_DAY,
+  refuse,
+} from "@county-revenue/core";
+import { eq } from "drizzle-orm";
+import { audit } from "@/lib/audit/record";
+import { brokenConstraint } from "@/lib/db/errors";
+import { messages } from "@/lib/db/schema";
+import { lockName, transact } from "@/lib/db/transact";
+import type { StaffServices } from "@/lib/runtime/services";
+import { getReceipt } from "./read";
+import { queueReceiptSms } from "./sms";
+
+export function resendReceiptSms(
+  services: StaffServices,
+  { receiptId, id }: ParsedInput<"sendReceiptSms">,
+): Promise<Receipt> {
+  return transact(services, async (tx) => {
+    await lockName(tx.db, `receipt SMS:${receiptId}`);
+    const receipt = await getReceipt(tx, receiptId);
+    const earlier = await tx.db
+      .select()
+      .from(messages)
+      .where(eq(messages.receiptId, receiptId))
+      .orderBy(messages.position);
+    if (earlier.some((message) => message.id === id)) return receipt;
+
+    // The first message went by itself, and is not a resend.
+    const today = nairobiDay(tx.clock.now());
+    const resentToday = earlier.slice(1).filter((message) => nairobiDay(message.createdAt) === today);
+    if (resentToday.length >= RECEIPT_RESENDS_PER_DAY) throw refuse("sms_limit");
+
+    await queueReceiptSms(tx, receipt, id).catch((error: unknown) => {
+      throw brokenConstraint(error) === "messages_pkey" ? refuse("id_reused") : error;
+    });
+    await audit(tx, "receipt.resend", receiptId, receipt.number);
+    return { ...receipt, smsSent: false, smsStatus: "queued" };
+  });
+}

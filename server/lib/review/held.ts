@@ -1,0 +1,130 @@
+import { formatKes, HELD_KINDS, type HeldKind, type KnownCode } from "@county-revenue/core";
+import { and, eq, inArray, isNull } from "drizzle-orm";
+import { audit } from "@/lib/audit/record";
+import { payments, reviewItems } from "@/lib/db/schema";
+import type { ArrivedDebit } from "@/lib/payments/settle";
+import type { PaymentRow } from "@/lib/payments/views";
+import type { Services } from "@/lib/runtime/services";
+import { raiseReviewItem, type ReviewRow } from "./raise";
+
+function heldSubject(debit: ArrivedDebit, prompt: PaymentRow | null): string {
+  return `${debit.code}:${debit.source}:${prompt?.id ?? ""}`;
+}
+
+/** "Never received" answers one message. Another kind of message about the same code is new evidence. */
+function stillCounts(item: ReviewRow, debit: ArrivedDebit): boolean {
+  return item.outcome !== "never_received" || item.subject.includes(`:${debit.source}:`);
+}
+
+export async function findKnownCode(
+  { db }: Services,
+  debit: ArrivedDebit,
+  prompt: PaymentRow | null,
+): Promise<KnownCode | null> {
+  if (debit.code === null) return null;
+  const [payment] = await db
+    .select({ id: payments.id, billId: payments.billId })
+    .from(payments)
+    .where(eq(payments.transactionCode, debit.code));
+  const items = await db
+    .select()
+    .from(reviewItems)
+    .where(and(eq(reviewItems.transactionCode, debit.code), inArray(reviewItems.kind, HELD_KINDS)));
+  const held = items.filter((item) => stillCounts(item, debit));
+  if (!payment && held.length === 0) return null;
+  return {
+    fromThisPrompt:
+      prompt !== null && (payment?.id === prompt.id || held.some((item) => item.paymentId === prompt.id)),
+    onThisBill: prompt !== null && payment?.billId === prompt.billId,
+    awaitsBill: held.some((item) => item.kind === "unmatched" && item.resolvedAt === null),
+  };
+}
+
+function describeHold(kind: HeldKind, debit: ArrivedDebit, prompt: PaymentRow | null): string {
+  if (kind === "unmatched") {
+    return debit.account
+      ? `Paid to account "${debit.account}", which names no bill.`
+      : "Paid with no account.";
+  }
+  const asked = `The prompt asked for ${formatKes(prompt?.amountCents ?? 0)}`;
+  return kind === "amount_mismatch"
+    ? `${asked}, but M-Pesa reported ${formatKes(debit.amountCents ?? 0)}.`
+    : `${asked}, and M-Pesa answered with code ${debit.code}, which is already on other money.`;
+}
+
+/** Issues no receipt. The prompt, if there is one, counts as timed out until an official decides. */
+export async function holdDebit(
+  tx: Services,
+  kind: HeldKind,
+  debit: ArrivedDebit,
+  prompt: PaymentRow | null,
+): Promise<void> {
+  const amountCents = debit.amountCents ?? prompt?.amountCents ?? 0;
+  const detail = describeHold(kind, debit, prompt);
+  const itemId = await raiseReviewItem(tx, {
+    kind,
+    subject: heldSubject(debit, prompt),
+    amountCents,
+    detail,
+    transactionCode: debit.code,
+    paidAt: debit.paidAt,
+    paymentId: prompt?.id,
+    billId: prompt?.billId,
+  });
+  if (!itemId) return;
+  await audit(tx, "payment.hold", prompt?.id ?? itemId, `${formatKes(amountCents)} held. ${detail}`);
+  if (!prompt || prompt.status === "success") return;
+  // This overrides an earlier decline too, since money has been reported after all.
+  await tx.db
+    .update(payments)
+    .set({
+      status: "timeout",
+      doubtful: true,
+      nextQueryAt: null,
+      declineKind: null,
+      failureReason: null,
+      settledAt: null,
+    })
+    .where(eq(payments.id, prompt.id));
+}
+
+/** For money that was held for want of a bill, once its prompt's own message says which. */
+export async function closeUnmatchedItem(
+  tx: Services,
+  debit: ArrivedDebit,
+  billId: string | null,
+): Promise<void> {
+  await tx.db
+    .update(reviewItems)
+    .set({
+      resolvedAt: tx.clock.now(),
+      outcome: "assigned",
+      billId,
+      resolution: `Named by M-Pesa's ${debit.source}`,
+    })
+    .where(
+      and(
+        eq(reviewItems.transactionCode, debit.code ?? ""),
+        eq(reviewItems.kind, "unmatched"),
+        isNull(reviewItems.resolvedAt),
+      ),
+    );
+}
+
+/** An issued receipt never changes, so later word that disagrees with it goes to the officials. */
+export async function questionReceipt(
+  tx: Services,
+  payment: PaymentRow,
+  debit: ArrivedDebit,
+  disagreement: string,
+): Promise<void> {
+  await raiseReviewItem(tx, {
+    kind: "receipt_differs",
+    subject: payment.id,
+    amountCents: debit.amountCents ?? payment.amountCents,
+    detail: `A receipt was issued for ${formatKes(payment.amountCents)}, but ${disagreement}.`,
+    transactionCode: debit.code,
+    paymentId: payment.id,
+    billId: payment.billId,
+  });
+}

@@ -1,0 +1,41 @@
+import {
+  formatDay,
+  formatPhone,
+  nairobiDay,
+  SHARED_PHONE_REFERENCES,
+  startOfDay,
+  sumOf,
+} from "@county-revenue/core";
+import { and, eq, gte } from "drizzle-orm";
+import type { BillRow } from "@/lib/bills/ledger";
+import { bills, payments } from "@/lib/db/schema";
+import type { PaymentRow } from "@/lib/payments/views";
+import type { Services } from "@/lib/runtime/services";
+import { raiseReviewItem } from "./raise";
+
+/** Tells officials, once a day, of a phone that pays for many references. It blocks nothing. */
+export async function watchSharedPhone(tx: Services, payment: PaymentRow, bill: BillRow): Promise<void> {
+  const today = nairobiDay(tx.clock.now());
+  const paid = await tx.db
+    .select({ referenceKey: bills.referenceKey, amountCents: payments.amountCents })
+    .from(payments)
+    .innerJoin(bills, eq(bills.id, payments.billId))
+    .where(
+      and(
+        eq(payments.phone, payment.phone),
+        gte(payments.createdAt, startOfDay(today)),
+        eq(payments.status, "success"),
+        eq(payments.channel, "prompt"),
+      ),
+    );
+  const references = new Set(paid.map((row) => row.referenceKey)).size;
+  if (references < SHARED_PHONE_REFERENCES) return;
+  await raiseReviewItem(tx, {
+    kind: "shared_phone",
+    subject: `${payment.phone}:${today}`,
+    amountCents: sumOf(paid, (row) => row.amountCents),
+    detail: `${formatPhone(payment.phone)} paid for ${references} or more references on ${formatDay(today)}. Check that no cash was taken.`,
+    paymentId: payment.id,
+    billId: bill.id,
+  });
+}
