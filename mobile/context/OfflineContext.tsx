@@ -1,24 +1,16 @@
-import { nairobiDay } from "@county-revenue/core";
 import { useQueryClient } from "@tanstack/react-query";
-import {
-  createContext,
-  useContext,
-  useEffect,
-  useMemo,
-  useState,
-  useSyncExternalStore,
-  type ReactNode,
-} from "react";
+import { createContext, useContext, useEffect, useState, useSyncExternalStore, type ReactNode } from "react";
 
 import { ErrorState } from "@/components/Shared";
+import type { Observable } from "@/lib/observable";
+import { observeLocal, type Local } from "@/lib/offline/local";
 import { openLocalCopy, type LocalCopy } from "@/lib/offline/localCopy";
 import { mirrorQueries, mirrorQueue } from "@/lib/offline/mirror";
 import { openQueue, type Queue, type QueueState } from "@/lib/offline/queue";
 import { userCache } from "@/lib/offline/userCache";
-import type { Local } from "@/lib/offline/views";
 import { useApi, useServerClock, useSession } from "./SessionContext";
 
-type Offline = { queue: Queue; copy: LocalCopy };
+type Offline = { queue: Queue; copy: LocalCopy; local: Observable<Local> };
 
 const OfflineContext = createContext<Offline | null>(null);
 
@@ -37,7 +29,7 @@ export function OfflineProvider({ children }: { children: ReactNode }): ReactNod
     const opening = Promise.all([openQueue(owner, api, clock), openLocalCopy(userCache(owner), clock)]).then(
       ([queue, copy]) => {
         const stops = [queue.close, mirrorQueries(client, copy), mirrorQueue(queue, client, copy, clock)];
-        setOffline({ queue, copy });
+        setOffline({ queue, copy, local: observeLocal(copy, queue, clock) });
         return stops;
       },
       setError,
@@ -62,12 +54,6 @@ export function useQueueState(): QueueState {
 
 /** Everything that the functions of `lib/offline/views` need. */
 export function useLocal(): Local {
-  const offline = useOffline();
-  const copy = useSyncExternalStore(offline.copy.subscribe, offline.copy.get);
-  const { entries, waiting, held } = useQueueState();
-  const today = nairobiDay(useServerClock().now());
-  return useMemo(
-    () => ({ copy, queue: { entries, waiting, held }, today }),
-    [copy, entries, waiting, held, today],
-  );
+  const { local } = useOffline();
+  return useSyncExternalStore(local.subscribe, local.get);
 }

@@ -6,10 +6,12 @@ import type { Dependencies } from "@/lib/dependencies";
 import { COLLECTOR_EMAIL, type StandIn } from "@/lib/standIn";
 import { network } from "./device";
 
+export const SERVER_URL = "https://revenue.county.example";
+
 export type Backend = Pick<Dependencies, "connect" | "clock">;
 
 /** Renders the whole app. To restart it, unmount and render again: storage and the keychain last the test. */
-export async function renderApp({ connect, clock }: Backend, serverUrl = "https://revenue.county.example") {
+export async function renderApp({ connect, clock }: Backend, serverUrl = SERVER_URL) {
   const overTheAir: Backend["connect"] = (options) => {
     const api = connect(options);
     return createApi(async (name, input, callOptions) => {

@@ -17,14 +17,13 @@ import { useLocal } from "@/context/OfflineContext";
 import { useSession } from "@/context/SessionContext";
 import { errorMessage } from "@/lib/errorMessage";
 import type { BillController } from "@/lib/hooks/useBillDetailController";
-import { isUnsynced } from "@/lib/offline/views";
 
 type SheetProps = { penalty: Penalty; page: BillController; onClose: () => void };
 
 function PenaltySheet({ penalty, page: { waive, ...page }, onClose }: SheetProps): ReactNode {
   const { t } = useTranslation();
   const { isOfficial } = useSession();
-  const unsynced = isUnsynced(useLocal(), penalty.id);
+  const unsynced = useLocal().unsynced.has(penalty.id);
   const [asking, setAsking] = useState(false);
   const blocked = page.blocked ?? (unsynced ? t("sync.waitsForSync") : undefined);
   const amount = formatKes(penalty.amountCents);

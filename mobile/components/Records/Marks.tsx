@@ -7,7 +7,6 @@ import { Notice, StatusPill, Text } from "@/components/Shared";
 import { useLocal } from "@/context/OfflineContext";
 import { useOnline } from "@/context/SessionContext";
 import { errorMessage } from "@/lib/errorMessage";
-import { syncMark } from "@/lib/offline/views";
 import type { Tone } from "@/lib/theme";
 import type { AppNavigation } from "@/navigation/routes";
 
@@ -36,7 +35,7 @@ export function CompliancePill({ overdue }: { overdue: boolean }): ReactNode {
 /** Nothing for a record that the server has in full. */
 export function SyncPill({ recordId }: { recordId: string }): ReactNode {
   const { t } = useTranslation();
-  const mark = syncMark(useLocal(), recordId);
+  const mark = useLocal().marks.get(recordId);
   if (!mark) return null;
   return mark === "held" ? (
     <StatusPill label={t("sync.needsAttention")} tone="bad" icon="warning-outline" />
@@ -48,7 +47,7 @@ export function SyncPill({ recordId }: { recordId: string }): ReactNode {
 export function HeldNotice({ recordId }: { recordId: string }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation<AppNavigation>();
-  if (syncMark(useLocal(), recordId) !== "held") return null;
+  if (useLocal().marks.get(recordId) !== "held") return null;
   const onPress = (): void => navigation.popTo("Tabs", { screen: "Profile" });
   return <Notice tone="bad" message={t("sync.heldNotice")} action={{ label: t("sync.review"), onPress }} />;
 }

@@ -1,8 +1,7 @@
 import { field, type Api, type Bill, type Page, type Payer } from "@county-revenue/core";
 
-/** About 3 MB when both are full. */
-export const MAX_KEPT_PAYERS = 3000;
-export const MAX_KEPT_BILLS = 3000;
+/** Of payers, and of unpaid bills. */
+export const MAX_DOWNLOADED = 3000;
 
 type Paging = { cursor?: string; limit: number };
 
@@ -26,10 +25,10 @@ export type ZoneRecords = { payers: Payer[]; bills: Bill[]; hasEveryUnpaidBill: 
 
 export async function downloadZones(api: Api, signal: AbortSignal): Promise<ZoneRecords> {
   const options = { background: true, signal };
-  const payers = await readAll((paging) => api.listPayers(paging, options), MAX_KEPT_PAYERS);
+  const payers = await readAll((paging) => api.listPayers(paging, options), MAX_DOWNLOADED);
   const bills = await readAll(
     (paging) => api.listBills({ ...paging, unpaid: true }, options),
-    MAX_KEPT_BILLS,
+    MAX_DOWNLOADED,
   );
   return { payers: payers.items, bills: bills.items, hasEveryUnpaidBill: bills.nextCursor === null };
 }

@@ -10,8 +10,8 @@ import {
 import type { QueryClient } from "@tanstack/react-query";
 
 import { refreshMoney } from "@/lib/queries";
-import type { LocalCopy } from "./localCopy";
-import type { Outcome, Queue } from "./queue";
+import type { KeptBill, LocalCopy } from "./localCopy";
+import type { Queue } from "./queue";
 import { withPenalties } from "./views";
 
 /** Keeps each payer and bill that any screen reads, so the copy is never behind what the user last saw. */
@@ -29,22 +29,26 @@ export function mirrorQueries(client: QueryClient, copy: LocalCopy): () => void 
 
 /** Moves applied changes into the copy as they leave the queue, so they stay on screen if the signal drops. */
 export function mirrorQueue(queue: Queue, client: QueryClient, copy: LocalCopy, clock: Clock): () => void {
-  function keep({ entry, result: { record } }: Outcome): void {
-    if (!record) return;
-    if (entry.type === "bill.create") {
-      copy.keep({ bills: [record as Bill] });
-    } else if (entry.type === "penalty.create") {
-      const bill = copy.get().bills.get(entry.bill.id);
-      if (bill) copy.keep({ bills: [withPenalties(bill, [record as Penalty], nairobiDay(clock.now()))] });
-    } else {
-      const merged: [string, string] | undefined =
-        record.id === entry.body.id ? undefined : [entry.body.id, record.id];
-      copy.keep({ payers: [record as Payer], merged });
-    }
-  }
-
   return queue.onOutcomes((outcomes) => {
-    outcomes.forEach(keep);
+    const payers: Payer[] = [];
+    const merged: [string, string][] = [];
+    const bills = new Map<string, KeptBill>();
+    for (const {
+      entry,
+      result: { record },
+    } of outcomes) {
+      if (!record) continue;
+      if (entry.type === "bill.create") {
+        bills.set(record.id, record as Bill);
+      } else if (entry.type === "penalty.create") {
+        const bill = bills.get(entry.bill.id) ?? copy.get().bills.get(entry.bill.id);
+        if (bill) bills.set(bill.id, withPenalties(bill, [record as Penalty], nairobiDay(clock.now())));
+      } else {
+        payers.push(record as Payer);
+        if (record.id !== entry.body.id) merged.push([entry.body.id, record.id]);
+      }
+    }
+    copy.keep({ payers, bills: [...bills.values()], merged });
     if (outcomes.some(({ result }) => result.status === "applied")) void refreshMoney(client);
   });
 }

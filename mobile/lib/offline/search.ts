@@ -1,55 +1,75 @@
-import { matchKey, type Bill, type Payer } from "@county-revenue/core";
+import { matchKey, parsePayerSearch, type Bill, type Payer, type PayerSearch } from "@county-revenue/core";
 
 import { ofType } from "./changes";
-import { keptBills, payerStanding, standingWithQueue, viewBills, withEdits, type Local } from "./views";
+import { grouped, type Local } from "./local";
+import { keptBills, owedWithQueue, payerStanding, viewBills, withEdits } from "./views";
 
 /** `paidToday` is null when only the server could say. */
 export type Match = Payer & { matchedReference: { reference: string; paidToday: boolean | null } | null };
 
-function isNamed(payer: Payer, query: string): boolean {
-  const key = matchKey(query);
-  const name = matchKey(payer.name);
-  const phones = [payer.phone, `0${payer.phone.slice(3)}`];
+export type Search = (text: string) => Match[];
+
+type Keys = { name: string; idNumber: string; phone: string };
+
+function isNamed({ name, idNumber, phone }: Keys, { key, words, phonePrefix }: PayerSearch): boolean {
   return (
-    query.split(/\s+/).every((word) => name.includes(matchKey(word))) ||
-    [...phones, matchKey(payer.idNumber ?? "")].some((text) => text.includes(key))
+    name.startsWith(key) ||
+    words.every((word) => name.includes(word)) ||
+    idNumber.startsWith(key) ||
+    (phonePrefix !== null && phone.startsWith(phonePrefix))
   );
 }
 
-function search(local: Local, payers: Payer[], bills: Bill[], query: string, complete: boolean): Match[] {
-  const key = matchKey(query);
-  if (key === "" && query.trim() !== "") return [];
-  const billsOf = new Map<string, Bill[]>();
-  for (const bill of bills) billsOf.set(bill.payerId, [...(billsOf.get(bill.payerId) ?? []), bill]);
-
-  return payers.flatMap((stored) => {
-    const payer = withEdits(local, stored);
-    const theirs = billsOf.get(payer.id) ?? [];
-    const matched = key ? theirs.find((bill) => matchKey(bill.reference).includes(key)) : undefined;
-    if (!matched && !isNamed(payer, query)) return [];
-    const matchedReference = matched ? { reference: matched.reference, paidToday: null } : null;
-    return [{ ...payer, ...payerStanding(local, payer, theirs, complete), matchedReference }];
+/** Does the slow part once, so that each keystroke only compares text. */
+function prepare(local: Local, payers: readonly Payer[], bills: readonly Bill[], complete: boolean): Search {
+  const billsOf = grouped(bills.map((bill) => [bill.payerId, bill]));
+  const rows = payers.map((stored) => {
+    const theirs = billsOf.get(stored.id) ?? [];
+    const payer = { ...withEdits(local, stored), ...payerStanding(local, stored, theirs, complete) };
+    const references = theirs.map(({ reference }) => ({ reference, key: matchKey(reference) }));
+    return {
+      payer,
+      references,
+      name: matchKey(payer.name),
+      idNumber: matchKey(payer.idNumber ?? ""),
+      phone: payer.phone,
+    };
   });
+  const rank = ({ payer, name }: (typeof rows)[number]): string =>
+    (local.unsynced.has(payer.id) ? " " : "") + name;
+  rows.sort((a, b) => (rank(a) < rank(b) ? -1 : 1));
+
+  return (text) => {
+    const search = parsePayerSearch(text);
+    if (search.key === "" && text !== "") return [];
+    return rows.flatMap((row) => {
+      const matched = search.key ? row.references.find(({ key }) => key.startsWith(search.key)) : undefined;
+      const matchedReference = matched ? { reference: matched.reference, paidToday: null } : null;
+      return matched || isNamed(row, search) ? [{ ...row.payer, matchedReference }] : [];
+    });
+  };
 }
 
 function queuedPayers({ queue }: Local, isKnown: (id: string) => boolean): Payer[] {
   const payers = ofType(queue.entries, "payer.create").map(({ record }) => record);
-  return payers.filter(({ id }) => !isKnown(id)).reverse();
+  return payers.filter(({ id }) => !isKnown(id));
 }
 
-/** Searches the phone alone: unsynced payers first, then the copy by name. */
-export function searchPhone(local: Local, query: string): Match[] {
+/** A search of the phone alone: unsynced payers first, then the copy by name. */
+export function phoneSearch(local: Local): Search {
   const { payers, download } = local.copy;
-  const kept = [...payers.values()].sort((a, b) => (a.name.toLowerCase() < b.name.toLowerCase() ? -1 : 1));
-  const all = [...queuedPayers(local, (id) => payers.has(id)), ...kept];
-  return search(local, all, viewBills(local, keptBills(local)), query, download?.hasEveryUnpaidBill ?? false);
+  const all = [...queuedPayers(local, (id) => payers.has(id)), ...payers.values()];
+  return prepare(local, all, viewBills(local, keptBills(local)), download?.hasEveryUnpaidBill ?? false);
 }
 
 /** The server's matches, after the unsynced payers that match too. */
-export function withQueuedMatches(local: Local, matches: readonly Match[], query: string): Match[] {
+export function withQueuedMatches(local: Local, matches: readonly Match[], text: string): Match[] {
   const queued = queuedPayers(local, (id) => matches.some((match) => match.id === id));
   return [
-    ...search(local, queued, viewBills(local, []), query, true),
-    ...matches.map((match) => ({ ...withEdits(local, match), ...standingWithQueue(local, match) })),
+    ...prepare(local, queued, viewBills(local, []), true)(text),
+    ...matches.map((match) => ({
+      ...withEdits(local, match),
+      outstandingCents: owedWithQueue(local, match),
+    })),
   ];
 }

@@ -3,8 +3,9 @@ import type { UseQueryResult } from "@tanstack/react-query";
 
 import { useLocal } from "@/context/OfflineContext";
 import { useApiQuery } from "@/lib/hooks/useApiQuery";
+import { currentId } from "./local";
 import type { KeptBill } from "./localCopy";
-import { currentId, findBill, findPayer, isUnsynced, viewBill, withEdits } from "./views";
+import { findBill, findPayer, viewBill, withEdits } from "./views";
 
 /** The record is undefined while there is nothing to show, and then `query` says why. */
 type Found<Item, Answer> = { record: Item | undefined; unsynced: boolean; query: UseQueryResult<Answer> };
@@ -16,7 +17,7 @@ function isWithheld(query: UseQueryResult): boolean {
 
 export function useBill(billId: string): Found<KeptBill, BillDetail> {
   const local = useLocal();
-  const unsynced = isUnsynced(local, billId);
+  const unsynced = local.unsynced.has(billId);
   const query = useApiQuery("getBill", { billId }, { enabled: !unsynced });
   const found = isWithheld(query) ? undefined : (findBill(local, billId) ?? query.data);
   return { record: found && viewBill(local, found), unsynced, query };
@@ -24,7 +25,7 @@ export function useBill(billId: string): Found<KeptBill, BillDetail> {
 
 export function usePayer(payerId = ""): Found<Payer, PayerDetail> {
   const local = useLocal();
-  const unsynced = isUnsynced(local, payerId);
+  const unsynced = local.unsynced.has(payerId);
   const input = { payerId: currentId(local, payerId) };
   const query = useApiQuery("getPayer", input, { enabled: payerId !== "" && !unsynced });
   const found = isWithheld(query) ? undefined : (findPayer(local, payerId) ?? query.data);

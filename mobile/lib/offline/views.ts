@@ -6,32 +6,18 @@ import {
   type Bill,
   type Day,
   type Payer,
-  type PayerDetail,
   type Penalty,
 } from "@county-revenue/core";
 
-import { ofType, type Entry } from "./changes";
-import type { Copy, KeptBill } from "./localCopy";
-import type { QueueState } from "./queue";
+import { ofType } from "./changes";
+import { currentId, type Local } from "./local";
+import type { KeptBill } from "./localCopy";
 
-/** A screen is the server's records, or the phone's copy of them, plus the queue. */
-export type Local = { copy: Copy; queue: Pick<QueueState, "entries" | "waiting" | "held">; today: Day };
+export type Standing = Pick<Payer, "outstandingCents" | "overdue">;
 
-export type SyncMark = "pending" | "held";
-export type Standing = Pick<PayerDetail, "outstandingCents" | "overdue">;
-
-export function currentId({ copy }: Local, payerId: string): string {
-  return copy.mergedIds.get(payerId) ?? payerId;
-}
-
-export function syncMark({ queue }: Local, recordId: string): SyncMark | undefined {
-  const isAbout = (entry: Entry): boolean => entry.body.id === recordId;
-  return queue.held.some(isAbout) ? "held" : queue.waiting.some(isAbout) ? "pending" : undefined;
-}
-
-/** Whether the server has yet to hear of this payer or bill. */
-export function isUnsynced({ queue }: Local, recordId: string): boolean {
-  return queue.entries.some((entry) => entry.type !== "payer.update" && entry.body.id === recordId);
+/** What the server refused is shown, but is owed by nobody. */
+function isOwed({ marks }: Local, { id }: { id: string }): boolean {
+  return marks.get(id) !== "held";
 }
 
 /** Adds the penalties that the bill lacks. Those that are not `counted` are listed, but in no balance. */
@@ -52,32 +38,29 @@ export function withPenalties(
   };
 }
 
+/** The bill with its queued penalties, and its status as of today. */
 export function viewBill(local: Local, bill: KeptBill): KeptBill {
-  const queued = ofType(local.queue.entries, "penalty.create").filter(({ body }) => body.billId === bill.id);
-  const penalties = queued.map(({ record }) => record);
-  return withPenalties(bill, penalties, local.today, ({ id }) => syncMark(local, id) !== "held");
+  const queued = local.penaltiesByBill.get(bill.id) ?? [];
+  return withPenalties(bill, queued, local.today, (penalty) => isOwed(local, penalty));
 }
 
-/** The given bills, after the queued ones that they lack and that `wanted` accepts, newest first. */
-export function viewBills(
-  local: Local,
-  bills: readonly KeptBill[],
-  wanted: (bill: Bill) => boolean = () => true,
-): KeptBill[] {
-  const queued = ofType(local.queue.entries, "bill.create")
-    .filter(({ body }) => !bills.some(({ id }) => id === body.id))
-    .map(({ record }) => ({ ...record, payerId: currentId(local, record.payerId) }));
-  return [...queued.reverse(), ...bills].map((bill) => viewBill(local, bill)).filter(wanted);
+/** The given bills, after the queued ones that they lack. */
+export function viewBills(local: Local, bills: readonly KeptBill[]): KeptBill[] {
+  const given = new Set(bills.map(({ id }) => id));
+  return [...local.bills.filter(({ id }) => !given.has(id)), ...bills].map((bill) => viewBill(local, bill));
 }
 
-export function keptBills({ copy }: Local): KeptBill[] {
-  return [...copy.bills.values()].sort((a, b) => (a.createdAt < b.createdAt ? 1 : -1));
+/** The copy's bills, or one payer's, newest first. */
+export function keptBills({ copy }: Local, payerId?: string): KeptBill[] {
+  return [...copy.bills.values()]
+    .filter((bill) => !payerId || bill.payerId === payerId)
+    .sort((a, b) => (a.createdAt < b.createdAt ? 1 : -1));
 }
 
-export function findBill({ copy, queue }: Local, billId: string): KeptBill | undefined {
+export function findBill({ copy, bills, queue }: Local, billId: string): KeptBill | undefined {
   return (
     copy.bills.get(billId) ??
-    ofType(queue.entries, "bill.create").find(({ body }) => body.id === billId)?.record ??
+    bills.find(({ id }) => id === billId) ??
     ofType(queue.entries, "penalty.create").find(({ body }) => body.billId === billId)?.bill
   );
 }
@@ -88,33 +71,22 @@ export function findPayer(local: Local, payerId: string): Payer | undefined {
   return copy.payers.get(currentId(local, payerId)) ?? queued.find(({ body }) => body.id === payerId)?.record;
 }
 
-export function withEdits<Item extends Payer>(local: Local, payer: Item): Item {
-  return ofType(local.queue.waiting, "payer.update")
-    .filter(({ body }) => currentId(local, body.id) === payer.id)
-    .reduce((edited, { body }) => ({ ...edited, ...body, id: payer.id }), payer);
+export function withEdits<Item extends Payer>({ editsByPayer }: Local, payer: Item): Item {
+  const edits = editsByPayer.get(payer.id) ?? [];
+  return edits.reduce<Item>((edited, edit) => ({ ...edited, ...edit, id: payer.id }), payer);
 }
 
-/** What these bills come to. One that the server refused is owed by nobody. */
 export function standingOf(local: Local, bills: readonly Bill[]): Standing {
-  const counted = bills.filter(({ id }) => syncMark(local, id) !== "held");
+  const owed = bills.filter((bill) => isOwed(local, bill));
   return {
-    outstandingCents: sumOf(counted, amountOwed),
-    overdue: counted.some(({ status }) => status === "overdue"),
+    outstandingCents: sumOf(owed, amountOwed),
+    overdue: owed.some(({ status }) => status === "overdue"),
   };
 }
 
-/** The payer's standing as the server gave it, plus what is waiting to be sent. */
-export function standingWithQueue(local: Local, payer: Payer): Standing {
-  const isTheirs = (bill: Bill): boolean => currentId(local, bill.payerId) === payer.id;
-  const bills = standingOf(local, viewBills(local, [], isTheirs));
-  const penalties = ofType(local.queue.waiting, "penalty.create").filter(
-    ({ bill }) => isTheirs(bill) && !isUnsynced(local, bill.id),
-  );
-  return {
-    outstandingCents:
-      payer.outstandingCents + bills.outstandingCents + sumOf(penalties, ({ record }) => record.amountCents),
-    overdue: payer.overdue || bills.overdue,
-  };
+/** What the server said that the payer owes, plus what is waiting to be sent. */
+export function owedWithQueue({ centsByPayer }: Local, payer: Payer): number {
+  return payer.outstandingCents + sumOf(centsByPayer.get(payer.id) ?? [], (cents) => cents);
 }
 
 /** From the payer's bills when all that are unpaid are at hand. Otherwise they may owe more than those show. */
@@ -126,9 +98,8 @@ export function payerStanding(
 ): Standing {
   const counted = standingOf(local, bills);
   if (complete) return counted;
-  const given = standingWithQueue(local, payer);
   return {
-    outstandingCents: Math.max(counted.outstandingCents, given.outstandingCents),
-    overdue: counted.overdue || given.overdue,
+    outstandingCents: Math.max(counted.outstandingCents, owedWithQueue(local, payer)),
+    overdue: counted.overdue || payer.overdue,
   };
 }

@@ -1,9 +1,10 @@
-import { isRefusal, type Bill, type BillStatus } from "@county-revenue/core";
+import { type Bill, type BillStatus } from "@county-revenue/core";
 import { useMemo } from "react";
 
 import { useLocal } from "@/context/OfflineContext";
-import { useApi, useOnline } from "@/context/SessionContext";
-import { usePagedQuery, type Paged } from "@/lib/hooks/usePagedQuery";
+import { useApi } from "@/context/SessionContext";
+import { useListOrCopy } from "@/lib/hooks/useListOrCopy";
+import type { Paged } from "@/lib/hooks/usePagedQuery";
 import { keptBills, viewBills } from "@/lib/offline/views";
 import { queryKey } from "@/lib/queries";
 
@@ -17,20 +18,14 @@ export function useBillListController({
   payerId?: string;
 }): Controller {
   const api = useApi();
-  const online = useOnline();
   const local = useLocal();
-  const server = usePagedQuery({
+  const { server, fromCopy } = useListOrCopy({
     queryKey: queryKey("listBills", { status, payerId }),
     fetchPage: (cursor) => api.listBills({ status, payerId, cursor }),
-    enabled: online,
   });
-  const fromCopy =
-    !online || (Boolean(server.error) && !isRefusal(server.error) && server.items.length === 0);
   const items = useMemo(
     () =>
-      viewBills(
-        local,
-        fromCopy ? keptBills(local) : server.items,
+      viewBills(local, fromCopy ? keptBills(local, payerId) : server.items).filter(
         (bill) => (!payerId || bill.payerId === payerId) && (!status || bill.status === status),
       ),
     [fromCopy, local, payerId, server.items, status],

@@ -5,15 +5,9 @@ import { useLocal } from "@/context/OfflineContext";
 import { useOnline, useSession } from "@/context/SessionContext";
 import { useApiQuery } from "@/lib/hooks/useApiQuery";
 import { useReminder, type ReminderAction } from "@/lib/hooks/useReminder";
+import { currentId } from "@/lib/offline/local";
 import { usePayer } from "@/lib/offline/useRecords";
-import {
-  currentId,
-  keptBills,
-  payerStanding,
-  standingOf,
-  viewBills,
-  type Standing,
-} from "@/lib/offline/views";
+import { keptBills, payerStanding, standingOf, viewBills, type Standing } from "@/lib/offline/views";
 
 const MOST_UNPAID = 50;
 const MOST_RECENT = 10;
@@ -47,9 +41,10 @@ export function usePayerDetailController(givenId: string): Controller {
   const error = query.error ?? unpaid.error ?? recent.error;
   const fresh =
     online && !error && unpaid.data && recent.data ? [...unpaid.data.items, ...recent.data.items] : undefined;
-  const known = fresh ? [...new Map(fresh.map((bill) => [bill.id, bill])).values()] : keptBills(local);
-  const isTheirs = (bill: Bill): boolean => bill.payerId === payerId;
-  const bills = viewBills(local, known.filter(isTheirs), isTheirs);
+  const known = fresh
+    ? [...new Map(fresh.map((bill) => [bill.id, bill])).values()]
+    : keptBills(local, payerId);
+  const bills = viewBills(local, known).filter((bill) => bill.payerId === payerId);
   const loadingBills = online && !fresh && !error && !unsynced;
   const complete = fresh
     ? !unpaid.data?.nextCursor

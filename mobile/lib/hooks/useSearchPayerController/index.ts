@@ -1,12 +1,13 @@
-import { isRefusal, parsePhone } from "@county-revenue/core";
+import { parsePhone } from "@county-revenue/core";
 import { useNavigation } from "@react-navigation/native";
 import debounce from "lodash.debounce";
 import { useEffect, useMemo, useState } from "react";
 
 import { useLocal } from "@/context/OfflineContext";
-import { useApi, useOnline } from "@/context/SessionContext";
-import { usePagedQuery, type Paged } from "@/lib/hooks/usePagedQuery";
-import { searchPhone, withQueuedMatches, type Match } from "@/lib/offline/search";
+import { useApi } from "@/context/SessionContext";
+import { useListOrCopy } from "@/lib/hooks/useListOrCopy";
+import type { Paged } from "@/lib/hooks/usePagedQuery";
+import { phoneSearch, withQueuedMatches, type Match } from "@/lib/offline/search";
 import { queryKey } from "@/lib/queries";
 
 const TYPING_PAUSE_MS = 300;
@@ -31,7 +32,6 @@ function prefillFrom(text: string): { phone?: string; name?: string } {
 
 export function useSearchPayerController(then?: "newBill"): Controller {
   const api = useApi();
-  const online = useOnline();
   const local = useLocal();
   const navigation = useNavigation();
   const [text, setText] = useState("");
@@ -40,17 +40,15 @@ export function useSearchPayerController(then?: "newBill"): Controller {
   useEffect(() => () => searchSoon.cancel(), [searchSoon]);
 
   const q = searched || undefined;
-  const server = usePagedQuery({
+  const { server, fromCopy } = useListOrCopy({
     queryKey: queryKey("listPayers", { q }),
     fetchPage: (cursor) => api.listPayers({ q, cursor }),
-    enabled: online,
     keepPrevious: true,
   });
-  const failed = Boolean(server.error) && !isRefusal(server.error) && server.items.length === 0;
-  const fromCopy = !online || failed;
+  const searchPhone = useMemo(() => (fromCopy ? phoneSearch(local) : undefined), [fromCopy, local]);
   const items = useMemo(
-    () => (fromCopy ? searchPhone(local, searched) : withQueuedMatches(local, server.items, searched)),
-    [fromCopy, local, searched, server.items],
+    () => searchPhone?.(searched) ?? withQueuedMatches(local, server.items, searched),
+    [searchPhone, local, searched, server.items],
   );
 
   return {

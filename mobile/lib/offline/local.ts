@@ -1,0 +1,90 @@
+import { nairobiDay, type Bill, type Clock, type Day, type Penalty } from "@county-revenue/core";
+
+import type { Observable } from "@/lib/observable";
+import { ofType, type Body, type Entry } from "./changes";
+import type { Copy } from "./localCopy";
+import type { QueueState } from "./queue";
+
+type Entries = Pick<QueueState, "entries" | "waiting" | "held">;
+
+/** All that the phone knows, with the queue indexed so that a long one does not slow a long list. */
+export type Local = {
+  copy: Copy;
+  queue: Entries;
+  today: Day;
+  /** By record id. A record with any held entry is held. */
+  marks: ReadonlyMap<string, "pending" | "held">;
+  /** Records that the server has yet to hear of. */
+  unsynced: ReadonlySet<string>;
+  /** Queued bills, newest first. */
+  bills: readonly Bill[];
+  penaltiesByBill: ReadonlyMap<string, Penalty[]>;
+  editsByPayer: ReadonlyMap<string, Body<"payer.update">[]>;
+  /** What the waiting bills and penalties add to each payer's debt. */
+  centsByPayer: ReadonlyMap<string, number[]>;
+};
+
+export function grouped<Value>(pairs: readonly (readonly [key: string, Value])[]): Map<string, Value[]> {
+  const groups = new Map<string, Value[]>();
+  for (const [key, value] of pairs) {
+    const group = groups.get(key);
+    if (group) group.push(value);
+    else groups.set(key, [value]);
+  }
+  return groups;
+}
+
+/** The id that the server knows a payer by, which differs from the phone's once a duplicate is merged. */
+export function currentId({ copy }: Pick<Local, "copy">, payerId: string): string {
+  return copy.mergedIds.get(payerId) ?? payerId;
+}
+
+function createLocal(copy: Copy, { entries, waiting, held }: Entries, today: Day): Local {
+  const payerId = (id: string): string => currentId({ copy }, id);
+  const recordId = ({ body }: Entry): string => payerId(body.id);
+  return {
+    copy,
+    queue: { entries, waiting, held },
+    today,
+    marks: new Map([
+      ...waiting.map((entry) => [recordId(entry), "pending"] as const),
+      ...held.map((entry) => [recordId(entry), "held"] as const),
+    ]),
+    unsynced: new Set(entries.filter(({ type }) => type !== "payer.update").map(({ body }) => body.id)),
+    bills: ofType(entries, "bill.create")
+      .map(({ record }) => ({ ...record, payerId: payerId(record.payerId) }))
+      .reverse(),
+    penaltiesByBill: grouped(ofType(entries, "penalty.create").map(({ record }) => [record.billId, record])),
+    editsByPayer: grouped(ofType(waiting, "payer.update").map(({ body }) => [payerId(body.id), body])),
+    centsByPayer: grouped([
+      ...ofType(waiting, "bill.create").map(
+        ({ record }) => [payerId(record.payerId), record.amountCents] as const,
+      ),
+      ...ofType(waiting, "penalty.create").map(
+        ({ bill, record }) => [payerId(bill.payerId), record.amountCents] as const,
+      ),
+    ]),
+  };
+}
+
+/** Gives the same object until the copy, the queue's entries or the day changes. */
+export function observeLocal(
+  copy: Observable<Copy>,
+  queue: Observable<Entries>,
+  clock: Clock,
+): Observable<Local> {
+  let last: Local | undefined;
+  return {
+    get() {
+      const today = nairobiDay(clock.now());
+      if (last?.copy !== copy.get() || last.queue.entries !== queue.get().entries || last.today !== today) {
+        last = createLocal(copy.get(), queue.get(), today);
+      }
+      return last;
+    },
+    subscribe(listener) {
+      const stops = [copy.subscribe(listener), queue.subscribe(listener)];
+      return () => stops.forEach((stop) => stop());
+    },
+  };
+}
