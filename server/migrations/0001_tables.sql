@@ -265,6 +265,10 @@ CREATE TABLE "review_items" (
 	CONSTRAINT "review_items_subject" UNIQUE("subject")
 );
 --> statement-breakpoint
+CREATE TABLE "statement_codes" (
+	"code" text PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "sandbox_clock" (
 	"singleton" boolean PRIMARY KEY DEFAULT true NOT NULL,
 	"offset_ms" bigint NOT NULL

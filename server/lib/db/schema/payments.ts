@@ -149,3 +149,8 @@ export const gatewayTokens = pgTable("gateway_tokens", {
   /** Set, by the database's clock, while one process asks for the next token. */
   leasedUntil: instant(),
 });
+
+/** Every paid-in code that an imported statement has shown, so that an older file cannot call it missing. */
+export const statementCodes = pgTable("statement_codes", {
+  code: text().primaryKey(),
+});
