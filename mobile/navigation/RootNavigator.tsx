@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import { ChromeContext, ConfirmProvider, ToastProvider } from "@/components/Shared";
 import { SignInScreen } from "@/components/SignInScreen";
 import { OfflineProvider } from "@/context/OfflineContext";
+import { PromptsProvider } from "@/context/PromptsContext";
 import { QueryProvider } from "@/context/QueryProvider";
 import { useCounty, useOnline, useSessionState } from "@/context/SessionContext";
 import { BackgroundSync } from "@/lib/offline/BackgroundSync";
@@ -42,7 +43,9 @@ export function RootNavigator(): ReactNode {
               {user ? (
                 <OfflineProvider>
                   <BackgroundSync />
-                  <SignedInStack />
+                  <PromptsProvider>
+                    <SignedInStack />
+                  </PromptsProvider>
                 </OfflineProvider>
               ) : (
                 <Stack.Navigator screenOptions={stackOptions}>

@@ -4,13 +4,21 @@ import { AddPenaltyScreen } from "@/components/AddPenaltyScreen";
 import { AuditLogScreen } from "@/components/AuditLogScreen";
 import { BillDetailScreen } from "@/components/BillDetailScreen";
 import { BillListScreen } from "@/components/BillListScreen";
+import { CollectPaymentScreen } from "@/components/CollectPaymentScreen";
 import { NewBillScreen } from "@/components/NewBillScreen";
 import { PayerDetailScreen } from "@/components/PayerDetailScreen";
 import { PayerFormScreen } from "@/components/PayerFormScreen";
+import { PaymentListScreen } from "@/components/PaymentListScreen";
 import { PenaltyRulesScreen } from "@/components/PenaltyRulesScreen";
+import { QuickPayScreen } from "@/components/QuickPayScreen";
+import { ReceiptListScreen } from "@/components/ReceiptListScreen";
+import { ReceiptScreen } from "@/components/ReceiptScreen";
+import { ReviewListScreen } from "@/components/ReviewListScreen";
 import { SearchPayerScreen } from "@/components/SearchPayerScreen";
+import { StatementImportScreen } from "@/components/StatementImportScreen";
 import { StreamsScreen } from "@/components/StreamsScreen";
 import { UsersScreen } from "@/components/UsersScreen";
+import { VerifyPaymentScreen } from "@/components/VerifyPaymentScreen";
 import { ZonesScreen } from "@/components/ZonesScreen";
 import { useSession } from "@/context/SessionContext";
 import { Stack, stackOptions } from "./stack";
@@ -33,10 +41,18 @@ export function SignedInStack(): ReactNode {
       <Stack.Screen name="AddPenalty" component={AddPenaltyScreen} />
 
       {/* Payments and receipts */}
+      <Stack.Screen name="CollectPayment" component={CollectPaymentScreen} />
+      <Stack.Screen name="QuickPay" component={QuickPayScreen} />
+      <Stack.Screen name="VerifyPayment" component={VerifyPaymentScreen} />
+      <Stack.Screen name="Receipt" component={ReceiptScreen} />
+      <Stack.Screen name="ReceiptList" component={ReceiptListScreen} />
+      <Stack.Screen name="PaymentList" component={PaymentListScreen} />
 
       {isOfficial && (
         <>
           {/* Review and statements */}
+          <Stack.Screen name="ReviewList" component={ReviewListScreen} />
+          <Stack.Screen name="StatementImport" component={StatementImportScreen} />
 
           {/* Admin */}
           <Stack.Screen name="Streams" component={StreamsScreen} />

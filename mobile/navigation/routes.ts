@@ -26,8 +26,8 @@ export type StackParams = {
 
   CollectPayment: { billId: string; phone?: string; paymentId?: string };
   QuickPay: undefined;
-  VerifyPayment: { billNumber?: string; code?: string } | undefined;
-  Receipt: { receiptId: string };
+  VerifyPayment: { billNumber?: string; code?: string; atOnce?: boolean } | undefined;
+  Receipt: { receiptId: string; justPaid?: boolean };
   ReceiptList: { title?: string; query: Input<"listReceipts"> };
   PaymentList: undefined;
   ReviewList: undefined;

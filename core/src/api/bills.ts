@@ -60,6 +60,7 @@ export const billEndpoints = {
     access: "staff",
     input: z.object({
       payerId: field.id.optional(),
+      number: field.text("Bill number", 40).optional(),
       status: z.enum(BILL_STATUSES).optional(),
       unpaid: field.flagParameter.optional(),
       ...field.paging,

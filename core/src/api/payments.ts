@@ -4,6 +4,7 @@ import { PAYMENT_CHANNELS, PAYMENT_STATUSES, POLL_SECONDS } from "../payments/st
 import { VERIFY_RESULTS } from "../payments/verify";
 import type { Endpoint } from "./endpoint";
 import * as field from "./fields";
+import { receipt } from "./receipts";
 
 export const payment = z.object({
   id: field.id,
@@ -68,7 +69,9 @@ export const paymentEndpoints = {
       wait: field.numberParameter("Wait", 0, POLL_SECONDS).optional(),
       seen: z.enum(PAYMENT_STATUSES).optional(),
     }),
-    output: payment,
+    output: payment.extend({
+      receipt: receipt.optional().describe("Comes with a success, to spare the phone a round trip"),
+    }),
   },
   listPayments: {
     summary: "Payments in the caller's zones, newest first. `unresolved` means live or timed out",

@@ -1,9 +1,103 @@
+import { groupThousands } from "@county-revenue/core";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Screen, ThemeButton } from "@/components/Shared";
+import { NoStreams } from "@/components/Records/NoStreams";
+import { PromptRow } from "@/components/Payments/PromptRow";
+import { ReceiptRow } from "@/components/Payments/ReceiptRow";
+import {
+  Button,
+  Notice,
+  QueryState,
+  RowGroup,
+  Screen,
+  SettingsRow,
+  Text,
+  ThemeButton,
+} from "@/components/Shared";
+import { errorMessage } from "@/lib/errorMessage";
+import { useHomeController } from "@/lib/hooks/useHomeController";
+import { OwnTotal, ZoneTiles } from "./Figures";
+import { Shortcuts } from "./Shortcuts";
+import { useStyles } from "./style";
 
 export function HomeScreen(): ReactNode {
+  const styles = useStyles();
   const { t } = useTranslation();
-  return <Screen title={t("common.tabs.Home")} circle actions={<ThemeButton />} />;
+  const home = useHomeController();
+  const { navigation, online, prompts, receipts, noStreams } = home;
+  const { data: figures, error } = home.figures;
+  const reviewItems = figures?.reviewItems ?? 0;
+
+  const quickPay = (
+    <Button
+      grow={1}
+      icon="flash"
+      label={t("quickPay.title")}
+      variant={noStreams ? "secondary" : "primary"}
+      disabled={!online}
+      disabledHint={t("common.onlineRequired")}
+      onPress={() => navigation.navigate("QuickPay")}
+    />
+  );
+
+  return (
+    <Screen
+      title={t("common.tabs.Home")}
+      circle
+      actions={<ThemeButton />}
+      onRefresh={home.refresh}
+      footer={quickPay}
+    >
+      {noStreams ? (
+        <NoStreams />
+      ) : figures ? (
+        <OwnTotal figures={figures} home={home} />
+      ) : online ? (
+        <QueryState query={home.figures} />
+      ) : (
+        <Notice tone="neutral" message={t("home.unavailable")} />
+      )}
+      <Shortcuts home={home} />
+      {figures && error && online && (
+        <Notice
+          tone="warning"
+          message={t("home.stale", { reason: errorMessage(error) })}
+          action={{ label: t("common.retry"), onPress: home.refresh }}
+        />
+      )}
+      {prompts.length > 0 && (
+        <RowGroup title={t("home.prompts")}>
+          {prompts.map((prompt) => (
+            <PromptRow key={prompt.request.id} prompt={prompt} />
+          ))}
+        </RowGroup>
+      )}
+      {reviewItems > 0 && (
+        <RowGroup>
+          <SettingsRow
+            icon="flag-outline"
+            tone="warning"
+            title={t("home.review", { count: reviewItems, number: groupThousands(reviewItems) })}
+            onPress={() => navigation.navigate("ReviewList")}
+          />
+        </RowGroup>
+      )}
+      {figures && <ZoneTiles figures={figures} home={home} />}
+      {receipts && !noStreams && (
+        <RowGroup title={t("home.ownReceipts")}>
+          {receipts.map((receipt) => (
+            <ReceiptRow key={receipt.id} receipt={receipt} />
+          ))}
+          {receipts.length > 0 ? (
+            <Button variant="link" label={t("home.seeAll")} onPress={() => home.openReceipts("own")} />
+          ) : (
+            <Text tone="neutral" style={styles.none}>
+              {t("home.noReceipts")}
+            </Text>
+          )}
+        </RowGroup>
+      )}
+    </Screen>
+  );
 }

@@ -4,8 +4,12 @@ import { initReactI18next } from "react-i18next";
 import { admin } from "./admin";
 import { bills } from "./bills";
 import { common } from "./common";
+import { home } from "./home";
 import { payers } from "./payers";
+import { collect, prompts, quickPay, verify } from "./payments";
 import { profile } from "./profile";
+import { receipts } from "./receipts";
+import { review, statement } from "./review";
 import { signIn } from "./signIn";
 import { sync } from "./sync";
 
@@ -13,7 +17,15 @@ import { sync } from "./sync";
 const english = {
   admin,
   bills,
+  collect,
   common,
+  home,
+  prompts,
+  quickPay,
+  receipts,
+  review,
+  statement,
+  verify,
   payers,
   profile,
   sync,

@@ -3,7 +3,7 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 
 import { i18n } from "@/lib/i18n";
 import type { Entry } from "./changes";
-import { evictCaches, keysUnder, ownerKey, type Owner } from "./userCache";
+import { keysUnder, ownerKey, storeEvicting, type Owner } from "./userCache";
 
 /** Phones hold queues across upgrades: a release that changes the format must still read this one. */
 const FORMAT_VERSION = 1;
@@ -48,12 +48,9 @@ export async function readQueue(owner: Owner): Promise<StoredQueue> {
   };
 }
 
-/** Gives up the cache for room before it gives up the entry. */
 export async function writeEntry({ key, ...entry }: Entry): Promise<void> {
-  const write = (): Promise<void> =>
-    AsyncStorage.setItem(key, JSON.stringify({ version: FORMAT_VERSION, ...entry }));
   try {
-    await write().catch(() => evictCaches().then(write));
+    await storeEvicting(key, JSON.stringify({ version: FORMAT_VERSION, ...entry }));
   } catch {
     throw new ApiError(0, "storage_full", i18n.t("sync.storageFull"));
   }

@@ -64,6 +64,12 @@ export async function evictCaches(keep?: Owner): Promise<void> {
   );
 }
 
+/** For what must not be lost: gives up the cache for room before it gives up the value. */
+export function storeEvicting(key: string, text: string): Promise<void> {
+  const write = (): Promise<void> => AsyncStorage.setItem(key, text);
+  return write().catch(() => evictCaches().then(write));
+}
+
 /** At sign-in. A phone holds one user's cache, so the last user's goes even if their session merely ended. */
 export function openCache(owner: Owner): Promise<void> {
   closed.delete(CACHE_PREFIX + ownerKey(owner));

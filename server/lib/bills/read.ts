@@ -50,7 +50,7 @@ export function getBill(services: StaffServices, billId: string): Promise<BillDe
 
 export async function listBills(
   { db, actor, clock }: StaffServices,
-  { payerId, status, unpaid, ...request }: ParsedInput<"listBills">,
+  { payerId, number, status, unpaid, ...request }: ParsedInput<"listBills">,
 ): Promise<Page<Bill>> {
   const today = nairobiDay(clock.now());
   const paging = pager(request, "desc", [[bills.position, "integer"]]);
@@ -59,6 +59,7 @@ export async function listBills(
       and(
         inActorZones(actor, bills.zoneId),
         payerId ? eq(bills.payerId, resolvedPayerId(payerId)) : undefined,
+        number ? eq(bills.number, number) : undefined,
         status && hasStatus(status, today),
         unpaid ? isOwing : undefined,
         paging.after,

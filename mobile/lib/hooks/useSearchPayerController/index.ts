@@ -1,16 +1,14 @@
 import { parsePhone } from "@county-revenue/core";
 import { useNavigation } from "@react-navigation/native";
-import debounce from "lodash.debounce";
-import { useEffect, useMemo, useState } from "react";
+import { useMemo, useState } from "react";
 
 import { useLocal } from "@/context/OfflineContext";
 import { useApi } from "@/context/SessionContext";
+import { useDebounced } from "@/lib/hooks/useDebounced";
 import { useListOrCopy } from "@/lib/hooks/useListOrCopy";
 import type { Paged } from "@/lib/hooks/usePagedQuery";
 import { phoneSearch, withQueuedMatches, type Match } from "@/lib/offline/search";
 import { queryKey } from "@/lib/queries";
-
-const TYPING_PAUSE_MS = 300;
 
 type Controller = {
   text: string;
@@ -35,9 +33,7 @@ export function useSearchPayerController(then?: "newBill"): Controller {
   const local = useLocal();
   const navigation = useNavigation();
   const [text, setText] = useState("");
-  const [searched, setSearched] = useState("");
-  const searchSoon = useMemo(() => debounce(setSearched, TYPING_PAUSE_MS), []);
-  useEffect(() => () => searchSoon.cancel(), [searchSoon]);
+  const searched = useDebounced(text.trim());
 
   const q = searched || undefined;
   const { server, fromCopy } = useListOrCopy({
@@ -53,10 +49,7 @@ export function useSearchPayerController(then?: "newBill"): Controller {
 
   return {
     text,
-    setText(next) {
-      setText(next);
-      searchSoon(next.trim());
-    },
+    setText,
     searched,
     list: fromCopy ? { items } : { ...server, items },
     fromCopy,

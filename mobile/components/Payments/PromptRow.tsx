@@ -1,0 +1,25 @@
+import { formatKes, formatPhone } from "@county-revenue/core";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { ListRow, StatusPill } from "@/components/Shared";
+import { openPayment } from "@/lib/prompts/announceResult";
+import { PHASE_LOOKS } from "@/lib/prompts/looks";
+import { phaseOf, type Prompt } from "@/lib/prompts/prompt";
+
+export function PromptRow({ prompt, note }: { prompt: Prompt; note?: string }): ReactNode {
+  const { t } = useTranslation();
+  const phase = phaseOf(prompt);
+  const { tone, icon } = PHASE_LOOKS[phase];
+  return (
+    <ListRow
+      title={prompt.reference}
+      subtitle={[formatPhone(prompt.request.phone), note].filter(Boolean).join("\n")}
+      icon={icon}
+      tone={tone}
+      value={formatKes(prompt.request.amountCents)}
+      trailing={<StatusPill tone={tone} label={t(`prompts.phases.${phase}`)} />}
+      onPress={() => openPayment({ ...prompt.request, receiptId: null })}
+    />
+  );
+}

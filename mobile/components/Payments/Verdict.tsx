@@ -1,0 +1,42 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+import { Heading, Icon, Text, type IconName } from "@/components/Shared";
+import { makeStyles, radius, space, useTheme, type Tone } from "@/lib/theme";
+
+type Props = { tone: Tone; icon: IconName; title: string; figure?: string; message?: string };
+
+/** Whether the money came, readable at arm's length: a mark, a few words and the amount. */
+export function Verdict({ tone, icon, title, figure, message }: Props): ReactNode {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  return (
+    <View style={styles.verdict}>
+      <View style={[styles.halo, { backgroundColor: colors.tint[tone] }]}>
+        <View style={[styles.mark, { backgroundColor: colors.ink[tone] }]}>
+          <Icon name={icon} size={30} color={colors.ground} />
+        </View>
+      </View>
+      <Heading centered variant={figure ? "heading" : "title"} tone={tone}>
+        {title}
+      </Heading>
+      {figure ? (
+        <Text centered variant="hero">
+          {figure}
+        </Text>
+      ) : null}
+      {message ? (
+        <Text centered variant="strong" style={styles.message}>
+          {message}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(() => ({
+  verdict: { alignItems: "center", gap: space.xs, paddingVertical: space.xs },
+  halo: { padding: 10, borderRadius: radius.pill, marginBottom: space.xs },
+  mark: { width: 56, height: 56, alignItems: "center", justifyContent: "center", borderRadius: radius.pill },
+  message: { maxWidth: 340, fontWeight: "400" },
+}));

@@ -1,0 +1,39 @@
+import { formatPhone, type Regular } from "@county-revenue/core";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { Icon, ListRow, RowGroup, StatusPill } from "@/components/Shared";
+import type { QuickPayController } from "@/lib/hooks/useQuickPayController";
+
+type Props = { title?: string; regulars: Regular[]; quickPay: QuickPayController };
+
+/** One tap on a returning stall or plate makes today's bill, with the phone that last paid for it. */
+export function Regulars({ title, regulars, quickPay }: Props): ReactNode {
+  const { t } = useTranslation();
+  const { zones, online } = quickPay;
+  if (regulars.length === 0) return null;
+  return (
+    <RowGroup title={title}>
+      {regulars.map((regular) => {
+        const zone = zones.length > 1 && zones.find(({ id }) => id === regular.zoneId)?.name;
+        return (
+          <ListRow
+            key={`${regular.zoneId}:${regular.reference}`}
+            title={regular.reference}
+            subtitle={[formatPhone(regular.phone), zone].filter(Boolean).join(" · ")}
+            icon={regular.paidToday ? "checkmark" : "flash-outline"}
+            tone={regular.paidToday ? "good" : "accent"}
+            trailing={
+              regular.paidToday ? (
+                <StatusPill tone="good" label={t("quickPay.paidToday")} />
+              ) : (
+                online && <Icon name="chevron-forward" size={18} tone="neutral" />
+              )
+            }
+            onPress={online ? () => quickPay.chooseRegular(regular) : undefined}
+          />
+        );
+      })}
+    </RowGroup>
+  );
+}

@@ -1,0 +1,89 @@
+import { formatKes } from "@county-revenue/core";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { Verdict } from "@/components/Payments/Verdict";
+import {
+  Button,
+  Divided,
+  IconButton,
+  Notice,
+  QueryState,
+  Screen,
+  SettingsRow,
+  Sheet,
+} from "@/components/Shared";
+import { PAGE_ACTION } from "@/lib/device/share";
+import { useNextCustomer } from "@/lib/hooks/useNextCustomer";
+import { useReceiptController } from "@/lib/hooks/useReceiptController";
+import { PHASE_LOOKS } from "@/lib/prompts/looks";
+import type { ScreenProps } from "@/navigation/routes";
+import { ReceiptCard } from "./ReceiptCard";
+
+export function ReceiptScreen({ route }: ScreenProps<"Receipt">): ReactNode {
+  const { t } = useTranslation();
+  const { receiptId, justPaid } = route.params;
+  const controller = useReceiptController(receiptId);
+  const nextCustomer = useNextCustomer();
+  const receipt = controller.query.data;
+  const title = t("receipts.title");
+
+  if (!receipt) {
+    return (
+      <Screen title={title}>
+        <QueryState query={controller.query} />
+      </Screen>
+    );
+  }
+
+  const share = { label: t("receipts.share.action"), onPress: () => controller.setChoosingShare(true) };
+  const footer = (
+    <>
+      <Button
+        grow={1}
+        variant="secondary"
+        label={t("receipts.sms.send")}
+        loading={controller.sendingSms}
+        disabled={!controller.online}
+        disabledHint={t("common.onlineRequired")}
+        onPress={controller.sendSms}
+      />
+      {justPaid ? (
+        <Button grow={1} label={t("prompts.nextCustomer")} onPress={nextCustomer} />
+      ) : (
+        <Button grow={1} icon="share-outline" {...share} />
+      )}
+    </>
+  );
+
+  return (
+    <Screen
+      title={title}
+      actions={justPaid && <IconButton icon="share-outline" {...share} />}
+      footer={footer}
+    >
+      <Notice tone="bad" message={controller.error} />
+      <Verdict {...PHASE_LOOKS.paid} title={t("receipts.paid")} figure={formatKes(receipt.amountCents)} />
+      <ReceiptCard receipt={receipt} controller={controller} />
+      {!receipt.transactionCode && <Notice tone="neutral" message={t("receipts.codeAwaitedHint")} />}
+      <Sheet
+        title={t("receipts.share.title")}
+        visible={controller.choosingShare}
+        onClose={() => controller.setChoosingShare(false)}
+      >
+        <Divided>
+          <SettingsRow
+            icon="chatbubble-outline"
+            title={t("receipts.share.text")}
+            onPress={() => void controller.share("text")}
+          />
+          <SettingsRow
+            icon="document-text-outline"
+            title={t(`receipts.share.${PAGE_ACTION}`)}
+            onPress={() => void controller.share("page")}
+          />
+        </Divided>
+      </Sheet>
+    </Screen>
+  );
+}

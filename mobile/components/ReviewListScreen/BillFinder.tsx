@@ -1,0 +1,60 @@
+import { formatKes, formatPhone, type Bill } from "@county-revenue/core";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { Column, Divided, ListRow, QueryState, SearchField, Text } from "@/components/Shared";
+import { useBillSearch } from "@/lib/hooks/useReviewListController/useBillSearch";
+import { space } from "@/lib/theme";
+
+export function BillChoice({ bill, onPress }: { bill: Bill; onPress?: () => void }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <ListRow
+      icon="document-text-outline"
+      title={bill.reference}
+      subtitle={`${bill.payerName}\n${bill.number}`}
+      value={formatKes(bill.balanceCents)}
+      trailing={
+        <Text variant="caption" tone="neutral">
+          {t(bill.status === "cancelled" ? "review.cancelled" : "collect.balance")}
+        </Text>
+      }
+      onPress={onPress}
+    />
+  );
+}
+
+type Props = { initialText: string; error: string | undefined; onChoose: (bill: Bill) => void };
+
+export function BillFinder({ initialText, error, onChoose }: Props): ReactNode {
+  const { t } = useTranslation();
+  const { query, payers, bills, ...search } = useBillSearch(initialText);
+  return (
+    <Column gap={space.xs}>
+      <SearchField label={t("review.findBill")} value={search.text} onChangeText={search.type} />
+      {error && (
+        <Text variant="small" tone="bad" role="alert">
+          {error}
+        </Text>
+      )}
+      <Divided>
+        {payers.map((payer) => (
+          <ListRow
+            key={payer.id}
+            title={payer.name}
+            subtitle={formatPhone(payer.phone)}
+            value={formatKes(payer.outstandingCents)}
+            onPress={() => search.choosePayer(payer)}
+          />
+        ))}
+        {bills.map((bill) => (
+          <BillChoice key={bill.id} bill={bill} onPress={() => onChoose(bill)} />
+        ))}
+      </Divided>
+      {query && !query.data && <QueryState query={query} />}
+      {query?.isSuccess && payers.length + bills.length === 0 && (
+        <Text tone="neutral">{t(`review.${search.whenEmpty}`)}</Text>
+      )}
+    </Column>
+  );
+}

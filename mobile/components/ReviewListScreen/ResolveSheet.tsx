@@ -1,0 +1,102 @@
+import { CENTS_PER_SHILLING, formatKes, isHeld, type ReviewItem } from "@county-revenue/core";
+import { useNavigation } from "@react-navigation/native";
+import { useState, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { Button, Column, Dialog, Field, Notice, PillSwitch, Sheet, Text } from "@/components/Shared";
+import { useOnline } from "@/context/SessionContext";
+import { useResolveForm } from "@/lib/hooks/useReviewListController/useResolveForm";
+import { space } from "@/lib/theme";
+import { BillChoice, BillFinder } from "./BillFinder";
+
+const OUTCOMES = ["assigned", "refund_due", "never_received"] as const;
+
+export function ResolveSheet({ item, onClose }: { item: ReviewItem; onClose: () => void }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const online = useOnline();
+  const form = useResolveForm(item, onClose);
+  const [leaving, setLeaving] = useState(false);
+  const { outcome, bill, reason } = form.values;
+  const { billId } = item;
+  const held = isHeld(item.kind);
+  const assigning = held && outcome === "assigned";
+  const excessCents = bill ? item.amountCents - Math.max(0, bill.balanceCents) : 0;
+
+  return (
+    <Sheet
+      visible
+      tall={held}
+      title={t(`review.kinds.${item.kind}`)}
+      onClose={() => (reason ? setLeaving(true) : onClose())}
+      footer={
+        <Button
+          grow={1}
+          label={t("review.resolve")}
+          loading={form.submitting}
+          disabled={!online}
+          disabledHint={t("common.onlineRequired")}
+          onPress={form.submit}
+        />
+      }
+    >
+      <Notice tone="bad" message={form.error} />
+      <Column gap={space.xs}>
+        {item.amountCents > 0 && <Text variant="display">{formatKes(item.amountCents)}</Text>}
+        <Text selectable tone="neutral">
+          {item.detail}
+        </Text>
+      </Column>
+      {billId && !held && !reason && (
+        <Button
+          compact
+          variant="secondary"
+          label={t("verify.openBill")}
+          onPress={() => {
+            onClose();
+            navigation.navigate("BillDetail", { billId });
+          }}
+        />
+      )}
+      {held && (
+        <Column gap={space.sm}>
+          <PillSwitch
+            label={t("review.outcome")}
+            options={OUTCOMES.map((value) => ({ value, label: t(`review.outcomes.${value}`) }))}
+            {...form.choice("outcome")}
+          />
+          <Text variant="small" tone="neutral">
+            {t(`review.effects.${outcome}`)}
+          </Text>
+        </Column>
+      )}
+      {assigning && !bill && (
+        <BillFinder
+          initialText={item.billNumber ?? ""}
+          error={form.errors.bill}
+          onChoose={(bill) => form.set({ bill })}
+        />
+      )}
+      {assigning && bill && (
+        <Column gap={0}>
+          <BillChoice bill={bill} />
+          {excessCents >= CENTS_PER_SHILLING && (
+            <Notice tone="warning" message={t("review.excess", { amount: formatKes(excessCents) })} />
+          )}
+          <Button variant="link" label={t("review.changeBill")} onPress={() => form.set({ bill: null })} />
+        </Column>
+      )}
+      <Field label={t("review.reason")} hint={t("review.reasonHint")} {...form.text("reason")} />
+      <Dialog
+        danger
+        visible={leaving}
+        title={t("common.discard.title")}
+        message={t("common.discard.message")}
+        confirmLabel={t("common.discard.confirm")}
+        cancelLabel={t("common.discard.cancel")}
+        onConfirm={onClose}
+        onCancel={() => setLeaving(false)}
+      />
+    </Sheet>
+  );
+}

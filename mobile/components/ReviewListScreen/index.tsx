@@ -1,0 +1,57 @@
+import { formatDateTime, formatKes, isHeld, type ReviewItem } from "@county-revenue/core";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { Card, Column, EmptyState, PagedList, Row, Screen, StatusPill, Text } from "@/components/Shared";
+import { useReviewListController } from "@/lib/hooks/useReviewListController";
+import { space } from "@/lib/theme";
+import { ResolveSheet } from "./ResolveSheet";
+
+function ReviewCard({ item, onPress }: { item: ReviewItem; onPress: () => void }): ReactNode {
+  const { t } = useTranslation();
+  const held = isHeld(item.kind);
+  const tone = held ? "warning" : item.kind === "refund_due" ? "accent" : "bad";
+  return (
+    <Card stripe={tone} onPress={onPress}>
+      <Column gap={space.xs}>
+        <Row wrap spread>
+          <Text variant="strong">{t(`review.kinds.${item.kind}`)}</Text>
+          {item.amountCents > 0 && <Text variant="amount">{formatKes(item.amountCents)}</Text>}
+        </Row>
+        <Text tone="neutral">{item.detail}</Text>
+      </Column>
+      <Row wrap spread>
+        <Text variant="caption" tone="neutral">
+          {[formatDateTime(item.createdAt), item.transactionCode ?? item.billNumber]
+            .filter(Boolean)
+            .join(" · ")}
+        </Text>
+        {held && <StatusPill tone="warning" label={t("review.held")} />}
+      </Row>
+    </Card>
+  );
+}
+
+export function ReviewListScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { list, opened, open } = useReviewListController();
+  return (
+    <Screen title={t("review.title")} scroll={false}>
+      <PagedList
+        cards
+        list={list}
+        keyOf={({ id }) => id}
+        renderItem={(item) => <ReviewCard item={item} onPress={() => open(item)} />}
+        empty={
+          <EmptyState
+            icon="checkmark-done"
+            tone="good"
+            title={t("review.empty")}
+            hint={t("review.emptyHint")}
+          />
+        }
+      />
+      {opened && <ResolveSheet item={opened} onClose={() => open(undefined)} />}
+    </Screen>
+  );
+}

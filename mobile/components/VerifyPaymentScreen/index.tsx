@@ -1,0 +1,65 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { Button, Chip, EmptyState, Field, LoadingState, Notice, Screen } from "@/components/Shared";
+import { useVerifyPaymentController } from "@/lib/hooks/useVerifyPaymentController";
+import type { ScreenProps } from "@/navigation/routes";
+import { Answer } from "./Answer";
+
+export function VerifyPaymentScreen({ route }: ScreenProps<"VerifyPayment">): ReactNode {
+  const { t } = useTranslation();
+  const check = useVerifyPaymentController(route.params);
+  const { billNumber, answer } = check;
+
+  return (
+    <Screen
+      title={t("verify.title")}
+      footer={
+        <Button
+          grow={1}
+          label={t("verify.action")}
+          loading={check.checking}
+          disabled={!check.online}
+          disabledHint={t("common.onlineRequired")}
+          onPress={check.verify}
+        />
+      }
+    >
+      {billNumber && (
+        <Chip
+          icon="document-text-outline"
+          label={t("verify.against", { number: billNumber })}
+          onRemove={check.dropBill}
+        />
+      )}
+      <Field
+        label={t(billNumber ? "verify.codeField" : "verify.field")}
+        autoCapitalize="characters"
+        enterKeyHint="search"
+        selectTextOnFocus
+        value={check.text}
+        onChangeText={check.type}
+        onSubmitEditing={check.verify}
+        error={check.fieldError}
+        hint={answer ? undefined : t(billNumber ? "verify.billHint" : "verify.hint")}
+        trailing={
+          <Button
+            compact
+            variant="link"
+            icon="clipboard-outline"
+            label={t("verify.paste")}
+            onPress={check.paste}
+          />
+        }
+      />
+      <Notice tone="bad" message={check.error} action={{ label: t("common.retry"), onPress: check.verify }} />
+      {answer ? (
+        <Answer answer={answer} />
+      ) : check.checking ? (
+        <LoadingState caption={t("verify.checking")} />
+      ) : (
+        <EmptyState icon="shield-checkmark-outline" title={t("verify.introTitle")} hint={t("verify.intro")} />
+      )}
+    </Screen>
+  );
+}

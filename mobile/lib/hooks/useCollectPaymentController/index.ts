@@ -1,0 +1,99 @@
+import { formatPhone, isUnresolved, type BillDetail, type Payment } from "@county-revenue/core";
+import { useFocusEffect, useIsFocused } from "@react-navigation/native";
+import type { UseQueryResult } from "@tanstack/react-query";
+import { useCallback, useEffect, useLayoutEffect, useState } from "react";
+import { Keyboard } from "react-native";
+
+import { usePrompts, useTracker } from "@/context/PromptsContext";
+import { useOnline } from "@/context/SessionContext";
+import { newId } from "@/lib/device/ids";
+import { useApiQuery } from "@/lib/hooks/useApiQuery";
+import { useNextCustomer } from "@/lib/hooks/useNextCustomer";
+import { isUnderWay, type Prompt } from "@/lib/prompts/prompt";
+import type { ScreenProps } from "@/navigation/routes";
+import { typedShillings, usePromptForm, type PromptForm } from "./usePromptForm";
+import { useSendPrompt, type Sender } from "./useSendPrompt";
+
+export type CollectPaymentController = Pick<Sender, "sending" | "error"> & {
+  billQuery: UseQueryResult<BillDetail>;
+  /** The prompt on screen. Without one the form shows. */
+  prompt: Prompt | undefined;
+  /** A payment was asked for by id, and has not loaded yet. */
+  opening: boolean;
+  /** A payment on this bill that may yet turn out paid. */
+  earlier: Payment | undefined;
+  form: PromptForm;
+  online: boolean;
+  show: (paymentId: string) => void;
+  retry: () => Promise<void>;
+  edit: () => void;
+  verify: () => void;
+  viewReceipts: () => void;
+  nextCustomer: () => void;
+};
+
+export function useCollectPaymentController({
+  route,
+  navigation,
+}: ScreenProps<"CollectPayment">): CollectPaymentController {
+  const { billId, phone, paymentId } = route.params;
+  const tracker = useTracker();
+  const prompts = usePrompts();
+  const focused = useIsFocused();
+  const billQuery = useApiQuery("getBill", { billId });
+  const bill = billQuery.data;
+
+  const [shownId, setShownId] = useState(
+    () => paymentId ?? prompts.find((own) => own.request.billId === billId && isUnderWay(own))?.request.id,
+  );
+  const prompt = prompts.find(({ request }) => request.id === shownId);
+  const untracked = prompt ? undefined : bill?.payments.find(({ id }) => id === shownId);
+  const receiptId = prompt?.payment?.receiptId;
+
+  function show(id: string): void {
+    Keyboard.dismiss();
+    setShownId(id);
+  }
+
+  const { send, sending, error, clearError } = useSendPrompt(show);
+  const form = usePromptForm(bill, phone, send);
+
+  useFocusEffect(useCallback(() => tracker.watch(billId), [tracker, billId]));
+
+  useEffect(() => {
+    if (untracked && focused) tracker.follow(untracked);
+  }, [tracker, untracked, focused]);
+
+  useLayoutEffect(() => {
+    if (receiptId && focused) navigation.replace("Receipt", { receiptId, justPaid: true });
+  }, [navigation, receiptId, focused]);
+
+  return {
+    billQuery,
+    prompt,
+    opening: !prompt && shownId !== undefined && (untracked !== undefined || billQuery.isFetching),
+    earlier: bill?.payments.filter(({ status }) => isUnresolved(status)).at(-1),
+    form,
+    sending,
+    error,
+    online: useOnline(),
+    show,
+    async retry() {
+      if (!prompt) return;
+      const { request, reference, payerName, payment } = prompt;
+      // Until the server has answered, the same id is what makes a second try harmless.
+      await send({ request: payment ? { ...request, id: newId() } : request, reference, payerName });
+    },
+    edit() {
+      if (!prompt) return;
+      const { request, payment } = prompt;
+      if (!payment) tracker.discard(request.id);
+      form.set({ phone: formatPhone(request.phone), amountCents: typedShillings(request.amountCents) });
+      clearError();
+      setShownId(undefined);
+    },
+    verify: () => navigation.push("VerifyPayment", { billNumber: prompt?.payment?.billNumber, atOnce: true }),
+    viewReceipts: () => navigation.push("ReceiptList", { query: { billId } }),
+    nextCustomer: useNextCustomer(),
+  };
+}

@@ -1,0 +1,64 @@
+import { isRefusal, MAX_STATEMENT_BYTES, type StatementResult } from "@county-revenue/core";
+import { useMutation } from "@tanstack/react-query";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { useApi, useOnline } from "@/context/SessionContext";
+import { pickFile, type PickedFile } from "@/lib/device/pickFile";
+import { errorMessage } from "@/lib/errorMessage";
+import { useRefreshMoney } from "@/lib/hooks/useApiQuery";
+
+export const LIMIT_MB = MAX_STATEMENT_BYTES / 2 ** 20;
+
+export type StatementImportController = {
+  fileName: string | undefined;
+  result: StatementResult | undefined;
+  importing: boolean;
+  problem: { title: string; message: string } | undefined;
+  online: boolean;
+  choose: () => Promise<void>;
+  /** Sends the same file again, to see what resolving items has changed or to finish a broken upload. */
+  importAgain: (() => void) | undefined;
+};
+
+export function useStatementImportController(): StatementImportController {
+  const { t } = useTranslation();
+  const api = useApi();
+  const refreshMoney = useRefreshMoney();
+  const [unsent, setUnsent] = useState<string>();
+  const upload = useMutation({
+    mutationFn: (file: PickedFile) => api.importStatement({}, { file: file.body }),
+    onSettled: () => void refreshMoney(),
+  });
+  const { variables: file, error } = upload;
+  const refusal = unsent ?? (isRefusal(error) ? error.message : undefined);
+
+  function refuseFile(message: string): void {
+    upload.reset();
+    setUnsent(message);
+  }
+
+  return {
+    fileName: file?.name,
+    result: upload.data,
+    importing: upload.isPending,
+    problem: refusal
+      ? { title: t("statement.refused"), message: refusal }
+      : error
+        ? {
+            title: t("statement.interrupted"),
+            message: t("statement.interruptedHint", { reason: errorMessage(error) }),
+          }
+        : undefined,
+    online: useOnline(),
+    async choose() {
+      const picked = await pickFile().catch(() => refuseFile(t("statement.unreadable")));
+      if (!picked) return;
+      if (picked.size > MAX_STATEMENT_BYTES)
+        return refuseFile(t("statement.tooLarge", { name: picked.name, limit: LIMIT_MB }));
+      setUnsent(undefined);
+      upload.mutate(picked);
+    },
+    importAgain: file && !refusal ? () => upload.mutate(file) : undefined,
+  };
+}

@@ -1,0 +1,224 @@
+import {
+  canBecome,
+  isRefusal,
+  MINUTE_MS,
+  POLL_SECONDS,
+  SECOND_MS,
+  type Api,
+  type Clock,
+  type Output,
+  type Payment,
+} from "@county-revenue/core";
+
+import { createObservable, type Observable } from "@/lib/observable";
+import { createPacer } from "./pacer";
+import { isFinished, isUnderWay, phaseOf, promptFor, resultOf, type Prompt } from "./prompt";
+import type { PromptStorage } from "./storage";
+
+/** Long enough for the server's first three questions to M-Pesa about a timed-out payment. */
+export const FOLLOW_MS = 15 * MINUTE_MS;
+/** For a timed-out or unsent prompt whose screen is closed. */
+const SLOW_POLL_MS = 10 * SECOND_MS;
+/** Android and browsers open five or six connections to a server, and other calls need some. */
+export const MOST_HELD_POLLS = 3;
+
+export type PaymentNews = Output<"getPayment">;
+export type NewPrompt = Pick<Prompt, "request" | "reference" | "payerName">;
+
+type Options = {
+  api: Api;
+  clock: Clock;
+  userId: string;
+  storage: PromptStorage;
+  /** Called once for each result, before any screen learns of it. */
+  onResult: (payment: PaymentNews, onScreen: boolean) => void;
+};
+
+export type Tracker = Observable<readonly Prompt[]> & {
+  /** Returns the way to stop. */
+  start: () => () => void;
+  /**
+   * The only way that a prompt goes out, and only ever called by a tap. Resolves with the id of the payment
+   * to show, also when no answer came. Rejects only if no prompt was sent.
+   */
+  send: (prompt: NewPrompt) => Promise<string>;
+  /** Takes up a payment that the server has told of. */
+  follow: (payment: Payment) => void;
+  discard: (paymentId: string) => void;
+  /** Marks a bill's prompts as on screen, until the returned function is called. */
+  watch: (billId: string) => () => void;
+  /** Asks about every prompt now, and for any that the user sent from another phone. */
+  catchUp: () => void;
+};
+
+const ignore = (): void => {};
+
+/** Follows one user's prompts to their results, whichever screen is open. */
+export function createTracker({ api, clock, userId, storage, onResult }: Options): Tracker {
+  const prompts = createObservable<readonly Prompt[]>([]);
+  const pacer = createPacer();
+  const polled = new Set<string>();
+  let running = false;
+  let restored = Promise.resolve();
+  let watchedBill: string | undefined;
+  let heldPolls = 0;
+
+  const find = (id: string): Prompt | undefined => prompts.get().find(({ request }) => request.id === id);
+  const isOnScreen = ({ request }: Prompt): boolean => request.billId === watchedBill;
+  const isOwn = ({ payment }: Prompt): boolean => (payment?.collectorId ?? userId) === userId;
+  const isOld = ({ sentAt }: Prompt): boolean => clock.now().getTime() - Date.parse(sentAt) > FOLLOW_MS;
+  const isUrgent = (prompt: Prompt): boolean => ["waiting", "unknown"].includes(phaseOf(prompt));
+
+  function put(prompt: Prompt): void {
+    const all = prompts.get();
+    const known = find(prompt.request.id);
+    prompts.set(known ? all.map((other) => (other === known ? prompt : other)) : [prompt, ...all]);
+  }
+
+  function discard(id: string): void {
+    prompts.set(prompts.get().filter(({ request }) => request.id !== id));
+    storage.remove(id).catch(ignore);
+  }
+
+  function forgetStale(): void {
+    for (const prompt of prompts.get()) {
+      const stale = !isOwn(prompt) || (isOld(prompt) && !isUrgent(prompt));
+      if (stale && !isOnScreen(prompt)) discard(prompt.request.id);
+    }
+  }
+
+  function record(payment: PaymentNews): void {
+    const known = find(payment.id);
+    const before = known?.payment ?? null;
+    // Answers can overtake each other, and an older one must not undo a result.
+    if (!running || (before && before.status !== payment.status && !canBecome(before.status, payment.status)))
+      return;
+    const moved = before?.status !== payment.status || before.held !== payment.held;
+    if (!moved && known?.contact === "answered") return;
+
+    const prompt = promptFor(payment);
+    const onScreen = isOnScreen(prompt);
+    if (known && moved && resultOf(payment)) onResult(payment, onScreen);
+    put({ ...prompt, seen: onScreen });
+    // The server has the payment now, so a failed write loses nothing.
+    (isFinished(prompt) || !isOwn(prompt) ? storage.remove(payment.id) : storage.save(prompt)).catch(ignore);
+  }
+
+  /** Resolves to whether the status moved. */
+  async function ask(prompt: Prompt): Promise<boolean> {
+    const paymentId = prompt.request.id;
+    const seen = prompt.payment?.status;
+    const hold = seen && (isOnScreen(prompt) || (isUrgent(prompt) && heldPolls < MOST_HELD_POLLS));
+    if (hold) heldPolls++;
+    try {
+      const input = hold ? { paymentId, wait: POLL_SECONDS, seen } : { paymentId };
+      const payment = await api.getPayment(input, { background: true });
+      if (find(paymentId)) record(payment);
+    } catch (error) {
+      const absent = !seen && isRefusal(error) && error.status === 404;
+      const contact = absent ? "absent" : "lost";
+      // If the prompt has changed meanwhile, as by Retry, this failure is old news.
+      if (find(paymentId) === prompt && prompt.contact !== contact) put({ ...prompt, contact });
+    } finally {
+      if (hold) heldPolls--;
+    }
+    return find(paymentId)?.payment?.status !== seen;
+  }
+
+  async function poll(id: string): Promise<void> {
+    if (polled.has(id)) return;
+    polled.add(id);
+    for (let prompt = find(id); running && prompt && !isFinished(prompt); prompt = find(id)) {
+      // Started before the call: a held answer uses it up, and an instant one waits it out.
+      const pause = pacer.pause(
+        isUrgent(prompt) || isOnScreen(prompt) ? POLL_SECONDS * SECOND_MS : SLOW_POLL_MS,
+      );
+      if (prompt.contact === "sending" || !(await ask(prompt))) await pause;
+    }
+    polled.delete(id);
+  }
+
+  function follow(payment: Payment): void {
+    record(payment);
+    void poll(payment.id);
+  }
+
+  async function send(draft: NewPrompt): Promise<string> {
+    await restored;
+    const { id, billId } = draft.request;
+    const underWay = prompts.get().find((other) => other.request.billId === billId && isUnderWay(other));
+    if (underWay && (underWay.request.id !== id || underWay.contact === "sending"))
+      return underWay.request.id;
+    const earlier = find(id);
+    if (earlier?.payment) return id;
+
+    const prompt: Prompt = { ...draft, sentAt: clock.now().toISOString(), payment: null, contact: "sending" };
+    put(prompt);
+    try {
+      // A prompt that the phone could forget must not go out. A retried one is stored already.
+      if (!earlier) await storage.save(prompt);
+    } catch (error) {
+      discard(id);
+      throw error;
+    }
+    try {
+      record(await api.createPayment(prompt.request));
+    } catch (error) {
+      // An ended session says nothing about an earlier try with this id.
+      if (isRefusal(error) && error.status !== 401) {
+        discard(id);
+        throw error;
+      }
+      if (find(id) === prompt) put({ ...prompt, contact: "lost" });
+    }
+    pacer.hurry();
+    void poll(id);
+    return id;
+  }
+
+  function catchUp(): void {
+    pacer.hurry();
+    void restored
+      .then(() => api.listPayments({ mine: true, state: "unresolved" }, { background: true }))
+      .then(({ items }) =>
+        items
+          .filter((payment) => !isOld(promptFor(payment)))
+          .reverse()
+          .forEach(follow),
+      )
+      .catch(ignore);
+  }
+
+  return {
+    get: prompts.get,
+    subscribe: prompts.subscribe,
+    send,
+    follow,
+    discard,
+    catchUp,
+    watch(billId) {
+      watchedBill = billId;
+      pacer.hurry();
+      return () => {
+        if (watchedBill === billId) watchedBill = undefined;
+        const shown = (prompt: Prompt): boolean => prompt.request.billId === billId && isFinished(prompt);
+        prompts.set(prompts.get().map((prompt) => (shown(prompt) ? { ...prompt, seen: true } : prompt)));
+      };
+    },
+    start() {
+      running = true;
+      restored = storage.load().then((stored) => {
+        for (const prompt of stored.filter(({ request }) => !find(request.id))) {
+          put({ ...prompt, contact: "lost" });
+          void poll(prompt.request.id);
+        }
+      }, ignore);
+      const sweep = setInterval(forgetStale, MINUTE_MS);
+      return () => {
+        running = false;
+        clearInterval(sweep);
+        pacer.hurry();
+      };
+    },
+  };
+}
