@@ -42,7 +42,7 @@ export function Answer({ answer }: { answer: Verification }): ReactNode {
       case "not_found":
         return { ...PHASE_LOOKS.declined, title: message, message: t("verify.notFoundHint") };
       case "unknown":
-        return message === verifyMessages.held
+        return message !== verifyMessages.unknown
           ? { ...PHASE_LOOKS.held, title: t("verify.received"), message }
           : { ...PHASE_LOOKS.timedOut, title: t("verify.unknown"), message };
     }

@@ -4,6 +4,7 @@ import {
   isUnresolved,
   LIVE_STATUSES,
   notFound,
+  type Output,
   type Page,
   type ParsedInput,
   type Payment,
@@ -16,6 +17,7 @@ import { preparedOnce } from "@/lib/db/database";
 import { pager } from "@/lib/db/paging";
 import { bills, payments } from "@/lib/db/schema";
 import { isOneOf } from "@/lib/db/schema/columns";
+import { getReceipt } from "@/lib/receipts/read";
 import type { StaffServices } from "@/lib/runtime/services";
 import { isLivePayment, timeOutPrompts } from "./timeouts";
 import { type PaymentView, selectPayments, toPayment } from "./views";
@@ -33,9 +35,10 @@ export function paymentsOnBill({ db, actor }: StaffServices, billId: string): Pr
     .orderBy(payments.position);
 }
 
-async function readPayment(services: StaffServices, paymentId: string): Promise<Payment> {
+async function readPayment(services: StaffServices, paymentId: string): Promise<Output<"getPayment">> {
   const [view] = await paymentById(services.db).execute({ paymentId });
   if (!view || !holdsZone(services.actor, view.zoneId)) throw notFound("Payment");
+  if (view.receiptId) return { ...toPayment(view), receipt: await getReceipt(services, view.receiptId) };
   const { status, createdAt } = view.payment;
   if (!isLive(status) || services.clock.now() < promptExpiry(createdAt)) return toPayment(view);
   await timeOutPrompts(services, eq(payments.id, paymentId));
@@ -46,7 +49,7 @@ async function readPayment(services: StaffServices, paymentId: string): Promise<
 export async function pollPayment(
   services: StaffServices,
   { paymentId, wait, seen }: ParsedInput<"getPayment">,
-): Promise<Payment> {
+): Promise<Output<"getPayment">> {
   if (!wait) return readPayment(services, paymentId);
 
   let wake = (): void => undefined;
