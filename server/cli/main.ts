@@ -13,6 +13,11 @@ import { serve } from "./commands/serve";
 const DEFAULT_PORT = 4254;
 const MAX_NAME_LENGTH = 60;
 
+const port = field
+  .text("The port", 10)
+  .transform(Number)
+  .pipe(field.wholeNumber("The port", 0, 65_535));
+
 function checkedBy<Schema extends z.ZodType>(schema: Schema): (value: string) => z.output<Schema> {
   return (value) => {
     try {
@@ -31,12 +36,7 @@ const program = new Command("county-revenue")
 function serverCommand(name: string): Command {
   return program
     .command(name)
-    .option(
-      "--port <port>",
-      "the port, or 0 for any free one",
-      checkedBy(field.numberParameter("The port", 0, 65_535)),
-      DEFAULT_PORT,
-    )
+    .option("--port <port>", "the port, or 0 for any free one", checkedBy(port), DEFAULT_PORT)
     .option("--host <host>", "the address to listen on", checkedBy(field.text("The host", 255)), "127.0.0.1");
 }
 

@@ -3,6 +3,9 @@ import { MIN_REASON_LENGTH } from "../bills/penalties";
 import { BASIS_POINTS_IN_WHOLE, formatKes, groupThousands, MAX_AMOUNT_CENTS } from "../money";
 import { INVALID_PHONE_MESSAGE, parsePhone } from "../phone";
 
+// zod compiles its parsers with `new Function`, which the web app's content security policy forbids.
+if ("window" in globalThis) z.config({ jitless: true });
+
 export const DEFAULT_PAGE_SIZE = 50;
 export const MAX_PAGE_SIZE = 500;
 const MAX_REASON_LENGTH = 500;

@@ -18,7 +18,10 @@ export async function startNext(url: string): Promise<RequestListener> {
   const next = createRequire(manifest)("next") as typeof createNext;
   const { hostname, port } = new URL(url);
   const app = next({ dir: nextFolder, hostname, port: Number(port || 80), quiet: true });
-  await app.prepare();
+  // Even when quiet, Next prints a line of plain text here, which would break a log of JSON lines.
+  const { log } = console;
+  console.log = () => undefined;
+  await app.prepare().finally(() => (console.log = log));
   const handle = app.getRequestHandler();
   return (request, response) => void handle(request, response);
 }

@@ -10,6 +10,7 @@ import { sendRefusal } from "./refusal";
 const IN_APP = /^\/app(\/|$)/;
 const IN_SANDBOX = /^\/sandbox(\/|$)/;
 const HASHED_FILE = /[.-][0-9a-f]{32}(@\dx)?\.\w+$/;
+const WRONG_METHOD = new ApiError(405, "wrong_method", "This route does not take that method.");
 
 function decodedPath({ url = "/" }: IncomingMessage): string | null {
   try {
@@ -28,10 +29,11 @@ function prepareAppRequest(pathname: string, request: IncomingMessage, response:
 
 /** Next refuses a method that a route lacks with an empty body, and has no hook to give it one. */
 function explainWrongMethod(response: ServerResponse): void {
-  const end = response.end.bind(response) as (...parts: unknown[]) => ServerResponse;
-  response.end = (...parts: unknown[]) => {
-    if (response.statusCode !== 405 || response.headersSent) return end(...parts);
-    sendRefusal(response, new ApiError(405, "wrong_method", "This route does not take that method."));
+  const writeHead = response.writeHead.bind(response) as (...parts: unknown[]) => ServerResponse;
+  response.writeHead = (status: number, ...rest: unknown[]) => {
+    if (status !== WRONG_METHOD.status) return writeHead(status, ...rest);
+    response.writeHead = writeHead;
+    sendRefusal(response, WRONG_METHOD);
     return response;
   };
 }
