@@ -1,0 +1,137 @@
+import { parse } from "csv-parse/sync";
+import { stringify } from "csv-stringify/sync";
+import { describe, expect, test } from "vitest";
+import { gatewayFile } from "@/test/gatewayMessages";
+import { readStatement } from "./read";
+
+const CLEAN = gatewayFile("statement.csv");
+const UNTITLED = CLEAN.slice(CLEAN.indexOf("Receipt No."));
+const TABLE: string[][] = parse(UNTITLED);
+
+function read(file: string | Buffer, now = "2026-11-19T06:00:00Z") {
+  return readStatement(Buffer.from(file), { shortCode: "600000", now: new Date(now) });
+}
+
+async function essence(file: string | Buffer) {
+  const { paid, skipped } = await read(file);
+  const rows = [...paid.values()].map((row) => [
+    row.code,
+    row.amountCents,
+    row.time.at.toISOString(),
+    row.account,
+  ]);
+  return { rows, skipped };
+}
+
+const withAmount = (amount: string) => CLEAN.replace('"2,560.00"', `"${amount}"`);
+const withTime = (time: string) => CLEAN.replace("18-11-2026 15:10:02", time);
+
+describe("a statement reads the same", () => {
+  test.each([
+    ["as downloaded", CLEAN],
+    ["without title rows", UNTITLED],
+    ["with a BOM and CRLF", `\ufeff${UNTITLED.replaceAll("\n", "\r\n")}`],
+    ["with mixed line ends", CLEAN.replace("\n", "\r\n")],
+    ["with semicolons", stringify(TABLE, { delimiter: ";", quoted: true })],
+    ["as Excel's Unicode text", Buffer.from(`\ufeff${stringify(TABLE, { delimiter: "\t" })}`, "utf16le")],
+    ["with a name in Windows-1252", Buffer.from(CLEAN.replace("TEST PAYER", "RENÉ"), "latin1")],
+    ["with its columns reversed", stringify(TABLE.map((row) => row.toReversed()))],
+    ["with another header case", CLEAN.replace(/Receipt No.*/, (header) => header.toUpperCase())],
+    ["with blank rows and a total", `${CLEAN.replaceAll("\n", "\n,,,\n\n")}Total,,,,,"2,710.00"\n`],
+    ["with its header repeated", CLEAN.replace("UKI6", `${TABLE[0].join()}\nUKI6`)],
+    ["with padded cells", stringify(TABLE.map((row) => row.map((cell) => ` ${cell} `)))],
+    ["with a quotation mark in a name", CLEAN.replace("OTHER PAYER", 'OTHER "O" PAYER')],
+    ["with a code in lower case", CLEAN.replace("UKI6R2D8LA", "uki6r2d8la")],
+    ...["2560", "2,560", "2 560.00", "2.560,00", "2560,0", "KES 2,560.00"].map((amount) => [
+      `with the amount ${amount}`,
+      withAmount(amount),
+    ]),
+    ...[
+      "2026-11-18 15:10:02",
+      "2026-11-18T12:10:02.000Z",
+      "2026-11-18T15:10:02+03:00",
+      "18/11/26 3:10:02 PM",
+      "18.11.2026 15:10:02",
+      "18-Nov-2026 15:10:02",
+    ].map((time) => [`with the time ${time}`, withTime(time)]),
+  ])("%s", async (_, file) => {
+    expect(await essence(file)).toEqual({
+      rows: [
+        ["UKI4X7Q0OB", 15_000, "2026-11-18T11:05:27.000Z", "B7K3M9Q2"],
+        ["UKI6R2D8LA", 256_000, "2026-11-18T12:10:02.000Z", "my plot"],
+      ],
+      skipped: 2,
+    });
+  });
+});
+
+describe("a file is refused", () => {
+  test.each([
+    ["empty", "", /not an M-Pesa statement/],
+    ["a workbook", Buffer.from("504b030414000000", "hex"), /workbook/],
+    ["an old workbook", Buffer.from("d0cf11e0a1b11ae1", "hex"), /workbook/],
+    ["big-endian UTF-16", Buffer.from(`\ufeff${CLEAN}`, "utf16le").swap16(), /UTF-8/],
+    ["lacking a column", CLEAN.replace("Paid In", "Amount"), /^Row 5: .* no column "Paid In"/],
+    ["with a column twice", CLEAN.replace("Withdrawn", "paid in"), /^Row 5: two columns/],
+    ["another Paybill's", CLEAN.replace("600000", "600001"), /^Row 2: .*"600001"/],
+    ["with 1.234 as an amount", withAmount("1.234"), /^Row 8: Paid In is "1.234"/],
+    ["with a negative amount", withAmount("-5.00"), /^Row 8: Paid In/],
+    ["with an unquoted thousands comma", CLEAN.replace('"2,560.00"', "2,560.00"), /^Row 8: .*separator/],
+    ["with a stray comma", CLEAN.replace("Pay Bill Charge", "Pay Bill, Charge"), /^Row 7: .*separator/],
+    ["with a mangled code", CLEAN.replace("UKI6R2D8LA", "1.2E+10"), /^Row 8: Receipt No. is "1.2E\+10"/],
+    ["with a month-first date", withTime("11/18/2026 15:10"), /^Row 8: .*day first/],
+    ["with a date and no time", withTime("18/11/2026"), /^Row 8: Completion Time/],
+    ["with a month-first period", CLEAN.replaceAll("18-11-", "11-18-"), /^Row 3: the period/],
+    [
+      "with dates that fit its period only month first",
+      withTime("11/05/2026 15:10").replaceAll("18-11-", "05-11-"),
+      /^Row 8: .*month first/,
+    ],
+    [
+      "with dates that are past only month first",
+      UNTITLED.replaceAll("18-11-", "11-12-"),
+      /^Row 2: .*month first/,
+    ],
+    ["with one code and two amounts", CLEAN.replace("UKI6R2D8LA", "UKI4X7Q0OB"), /^Row 8: .*150.00 in row 6/],
+    ["cut off in an amount", CLEAN.slice(0, CLEAN.indexOf("150.00") + 2), /^Row 6: .*cut short/],
+    ["cut off in a quotation", CLEAN.slice(0, CLEAN.indexOf("2,560")), /^Row 8: a quotation mark/],
+    [
+      "with a row that swallows the next",
+      CLEAN.replace(",B7K3M9Q2", ',"B7K3M9Q2'),
+      /^Row 6: a quotation mark/,
+    ],
+    ["two statements in one", CLEAN + CLEAN.replaceAll("18-11-", "20-11-"), /^Row 12: a second statement/],
+  ])("when it is %s", async (_, file, cause) => {
+    await expect(read(file)).rejects.toMatchObject({ status: 400, message: expect.stringMatching(cause) });
+  });
+});
+
+test("a row that appears twice counts once", async () => {
+  const { paid, skipped } = await read(CLEAN + stringify([TABLE[1]]));
+  expect([paid.size, skipped]).toEqual([2, 3]);
+});
+
+describe("the period", () => {
+  const period = (from: string, to: string) => ({
+    from: new Date(`2026-11-18T${from}+03:00`),
+    to: new Date(`2026-11-18T${to}.999+03:00`),
+  });
+
+  test.each([CLEAN, CLEAN.replace(" 00:00:00 to ", " - ").replace(" 23:59:59", "")])(
+    "comes from the title rows (%#)",
+    async (file) => {
+      expect((await read(file)).covered).toEqual(period("00:00:00", "23:59:59"));
+    },
+  );
+
+  test("otherwise spans every row", async () => {
+    expect((await read(UNTITLED)).covered).toEqual(period("14:05:27", "16:40:11"));
+  });
+
+  test("does not vouch for the first and last minute of times without seconds", async () => {
+    expect(await read(UNTITLED.replace(/(\d\d:\d\d):\d\d/g, "$1"))).toMatchObject({
+      period: period("14:05:00", "16:40:59"),
+      covered: period("14:05:59", "16:39:59"),
+    });
+  });
+});

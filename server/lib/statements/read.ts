@@ -1,0 +1,166 @@
+import { addMilliseconds, DAY_MS, formatKes, matchKey, SECOND_MS } from "@county-revenue/core";
+import { storableText } from "@/lib/gateways/mpesa/inbound";
+import { findTimes, readAmount, readCode, readTime, type WrittenTime } from "./cells";
+import { findDelimiter, type Header, quoted, readHeader, refuseRow, type Row, rowsOf } from "./table";
+
+/** A completed payment into the Paybill. */
+export interface PaidRow {
+  row: number;
+  code: string;
+  amountCents: number;
+  time: WrittenTime;
+  account: string;
+}
+
+/** `to` is the last instant inside it. */
+export interface Period {
+  from: Date;
+  to: Date;
+}
+
+export interface Statement {
+  /** By code, in the file's order. */
+  paid: Map<string, PaidRow>;
+  /** Charges, withdrawals, rows that did not complete, and exact repeats. */
+  skipped: number;
+  /** What the title rows say, or else the span of the rows. */
+  period: Period | null;
+  /** The part of the period in which any payment must have a row. */
+  covered: Period | null;
+}
+
+const MONTH_FIRST_ADVICE = "Times must be day first, as 18-11-2026 14:05:27, or year first.";
+
+export function refuseMonthFirst(row: number): Error {
+  return refuseRow(row, `the date seems to be month first. ${MONTH_FIRST_ADVICE}`);
+}
+
+function endOf({ at, precisionMs }: WrittenTime): Date {
+  return addMilliseconds(at, precisionMs - 1);
+}
+
+function isWithin(instant: Date, { from, to }: Period): boolean {
+  return instant >= from && instant <= to;
+}
+
+/** Checks a title row's short code, and returns its period if it gives one. */
+function readTitle({ number, cells }: Row, shortCode: string): Period | null {
+  const line = cells.join(" ");
+  const [, named] = /short\s?code\W{0,9}(\d+)/i.exec(line) ?? [];
+  if (named && named !== shortCode) {
+    throw refuseRow(
+      number,
+      `this statement is for short code ${quoted(named)}, and the county's is ${shortCode}.`,
+    );
+  }
+  if (!/^\s*(time |statement )?period\b/i.test(line)) return null;
+  const times = findTimes(line);
+  if (times.length < 2) return null;
+  const [from, to] = times;
+  if (!from || !to || from.at > to.at)
+    throw refuseRow(number, `the period cannot be read. ${MONTH_FIRST_ADVICE}`);
+  return { from: from.at, to: endOf(to) };
+}
+
+/** "other" is a title, total or footer: no transaction at all. */
+function readTransaction(
+  { number, cells }: Row,
+  { positions, width }: Header,
+): PaidRow | WrittenTime | "skip" | "other" {
+  const cell = (column: keyof Header["positions"]): string => cells[positions[column]] ?? "";
+  const refuse = (cause: string): Error => refuseRow(number, cause);
+  const code = readCode(cell("code"));
+  const time = readTime(cell("time"));
+  const status = matchKey(cell("status"));
+
+  if (cells.some((text) => /[\r\n]/.test(text) && /completed/i.test(text))) {
+    throw refuse("a quotation mark is not closed, so the row runs into the next.");
+  }
+  if (status === "") {
+    if (time && (code ?? cell("paidIn"))) throw refuse("the Transaction Status is empty.");
+    return "other";
+  }
+  const isShifted =
+    cells.length > width && status !== "completed" && cells.map(matchKey).includes("completed");
+  if (isShifted || cells.slice(width).some(Boolean))
+    throw refuse("it has more cells than the header, so a separator is astray.");
+  if (status !== "completed") return time ?? (code ? "skip" : "other");
+
+  const amountCents = readAmount(cell("paidIn"));
+  if (amountCents === null) {
+    throw refuse(`Paid In is ${quoted(cell("paidIn"))}. Write it like 1234.00 or 1,234.00.`);
+  }
+  if (amountCents === 0) return time ?? "skip";
+  if (cells.length === positions.paidIn + 1 && cells.length < width) throw refuse("it is cut short.");
+  if (/[1-9]/.test(cell("withdrawn")) || (cells.length > width && cell("withdrawn") !== "")) {
+    throw refuse("it has both a Paid In and a Withdrawn amount, so a separator is astray.");
+  }
+  if (!code) {
+    throw refuse(
+      `Receipt No. is ${quoted(cell("code"))}, which is no M-Pesa code. Download the statement again.`,
+    );
+  }
+  if (!time || time.precisionMs === DAY_MS) {
+    throw refuse(`Completion Time is ${quoted(cell("time"))}. ${MONTH_FIRST_ADVICE}`);
+  }
+  return { row: number, code, amountCents, time, account: storableText(cell("account").replace(/^'/, "")) };
+}
+
+/** A spreadsheet can turn 05-11 into 11/05, which still reads as a date, but as one that does not fit. */
+function checkDayFirst({ row, time }: PaidRow, plausible: Period): void {
+  const { at, ifMonthFirst } = time;
+  if (ifMonthFirst && !isWithin(at, plausible) && isWithin(ifMonthFirst, plausible))
+    throw refuseMonthFirst(row);
+}
+
+/** Reads the whole file, or refuses it with the cause and the row. */
+export async function readStatement(
+  file: Buffer,
+  county: { shortCode: string; now: Date },
+): Promise<Statement> {
+  const paid = new Map<string, PaidRow>();
+  const past = { from: new Date(0), to: addMilliseconds(county.now, DAY_MS) };
+  let header: Header | null = null;
+  let titled: Period | null = null;
+  let earliest: WrittenTime | undefined;
+  let latest: WrittenTime | undefined;
+  let skipped = 0;
+
+  for await (const row of rowsOf(file, findDelimiter(file))) {
+    const entry: ReturnType<typeof readTransaction> = header ? readTransaction(row, header) : "other";
+    if (entry === "other") {
+      header = readHeader(row) ?? header;
+      const period = readTitle(row, county.shortCode);
+      if (period && titled && JSON.stringify(period) !== JSON.stringify(titled)) {
+        throw refuseRow(row.number, "a second statement starts here. Import one at a time.");
+      }
+      titled ??= period;
+      continue;
+    }
+    if (entry !== "skip") {
+      const time = "time" in entry ? entry.time : entry;
+      if (!earliest || time.at < earliest.at) earliest = time;
+      if (!latest || time.at > latest.at) latest = time;
+    }
+    if (entry === "skip" || !("code" in entry)) {
+      skipped++;
+      continue;
+    }
+    checkDayFirst(entry, titled ?? past);
+    const first = paid.get(entry.code);
+    if (first && first.amountCents !== entry.amountCents) {
+      const amounts = `${formatKes(entry.amountCents)} here and ${formatKes(first.amountCents)} in row ${first.row}`;
+      throw refuseRow(row.number, `${entry.code} pays in ${amounts}.`);
+    }
+    if (first) skipped++;
+    else paid.set(entry.code, entry);
+  }
+
+  if (titled || !earliest || !latest) return { paid, skipped, period: titled, covered: titled };
+  // Where times lack seconds, a payment in the first or last minute may belong to the statement next door.
+  const covered = {
+    from: addMilliseconds(earliest.at, earliest.precisionMs - SECOND_MS),
+    to: addMilliseconds(latest.at, latest.precisionMs === SECOND_MS ? SECOND_MS - 1 : -1),
+  };
+  return { paid, skipped, period: { from: earliest.at, to: endOf(latest) }, covered };
+}

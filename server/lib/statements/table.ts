@@ -1,0 +1,129 @@
+import { Readable } from "node:stream";
+import { setImmediate as letOthersRun } from "node:timers/promises";
+import { type ApiError, invalidInput, matchKey } from "@county-revenue/core";
+import { CsvError, type Options, parse } from "csv-parse";
+import { parse as parseAtOnce } from "csv-parse/sync";
+
+const COLUMNS = {
+  code: "Receipt No.",
+  time: "Completion Time",
+  status: "Transaction Status",
+  paidIn: "Paid In",
+  account: "A/C No.",
+};
+type Column = keyof typeof COLUMNS;
+
+const DELIMITERS = [",", ";", "\t"];
+const CHUNK_BYTES = 16 * 1024;
+/** The header must come within this much of the file's start. */
+const HEAD_BYTES = 32 * 1024;
+const MAX_ROW_CHARACTERS = 64 * 1024;
+const MAX_COLUMNS = 256;
+const MAX_QUOTED_LENGTH = 40;
+/** How a zip (.xlsx, .ods), an old .xls and a PDF begin. */
+const DOCUMENT_SIGNATURE = /^(504b0304|d0cf11e0|25504446)$/;
+
+const CSV_OPTIONS: Options = {
+  bom: true,
+  record_delimiter: ["\r\n", "\n", "\r"],
+  relax_column_count: true,
+  // A payer can type a quotation mark into their account.
+  relax_quotes: true,
+  max_record_size: MAX_ROW_CHARACTERS,
+  ignore_last_delimiters: MAX_COLUMNS,
+};
+
+export interface Row {
+  /** As a spreadsheet numbers it. */
+  number: number;
+  cells: string[];
+}
+
+export interface Header {
+  positions: Record<Column | "withdrawn", number>;
+  width: number;
+}
+
+export function refuseFile(cause: string): ApiError {
+  return invalidInput(undefined, `${cause} Nothing was imported.`);
+}
+
+export function refuseRow(row: number, cause: string): ApiError {
+  return refuseFile(`Row ${row}: ${cause}`);
+}
+
+export function quoted(cell: string): string {
+  return `"${cell.slice(0, MAX_QUOTED_LENGTH)}"`;
+}
+
+async function* chunksOf(file: Buffer): AsyncGenerator<Buffer> {
+  for (let start = 0; start < file.length; start += CHUNK_BYTES) {
+    // Payments share this thread, and get a turn after each chunk.
+    await letOthersRun();
+    yield file.subarray(start, start + CHUNK_BYTES);
+  }
+}
+
+function toRow(record: string[], number: number): Row {
+  return { number, cells: record.map((cell) => cell.trim()) };
+}
+
+/** Every row that is not blank. */
+export async function* rowsOf(file: Buffer, delimiter: string): AsyncGenerator<Row> {
+  const parser = parse({ ...CSV_OPTIONS, delimiter });
+  const source = Readable.from(chunksOf(file));
+  let number = 0;
+  try {
+    for await (const record of source.pipe(parser) as AsyncIterable<string[]>) {
+      const row = toRow(record, ++number);
+      if (row.cells.some(Boolean)) yield row;
+    }
+  } catch (error) {
+    if (!(error instanceof CsvError)) throw error;
+    throw refuseRow(parser.info.records + 1, "a quotation mark is never closed, or the row is too long.");
+  } finally {
+    source.destroy();
+  }
+}
+
+function missingColumns({ cells }: Row): string[] {
+  const keys = cells.map(matchKey);
+  return Object.values(COLUMNS).filter((name) => !keys.includes(matchKey(name)));
+}
+
+/** Null if the row is not the header. */
+export function readHeader(row: Row): Header | null {
+  if (missingColumns(row).length > 0) return null;
+  const keys = row.cells.map(matchKey);
+  const positions = Object.entries({ ...COLUMNS, withdrawn: "Withdrawn" }).map(([column, name]) => {
+    const position = keys.indexOf(matchKey(name));
+    if (position !== keys.lastIndexOf(matchKey(name)))
+      throw refuseRow(row.number, `two columns are named "${name}".`);
+    return [column, position];
+  });
+  return { positions: Object.fromEntries(positions) as Header["positions"], width: row.cells.length };
+}
+
+/** The delimiter that gives a header row. Failing that, the refusal says what the likeliest row lacks. */
+export function findDelimiter(file: Buffer): string {
+  if (DOCUMENT_SIGNATURE.test(file.toString("hex", 0, 4))) {
+    throw refuseFile("This is a workbook or a PDF. Save the statement as CSV and import that.");
+  }
+  const head = file.subarray(0, HEAD_BYTES);
+  let nearest = { number: 0, missing: Object.values(COLUMNS) };
+  for (const delimiter of DELIMITERS) {
+    // With the wrong delimiter, or cut short, a good file need not parse to its end.
+    const records = parseAtOnce(head, { ...CSV_OPTIONS, delimiter, skip_records_with_error: true });
+    for (const [index, record] of records.entries()) {
+      // No text has a NUL, so these bytes are in an encoding that we do not read.
+      if (record.join().includes("\0")) break;
+      const missing = missingColumns(toRow(record, index + 1));
+      if (missing.length === 0) return delimiter;
+      if (missing.length < nearest.missing.length) nearest = { number: index + 1, missing };
+    }
+  }
+  const columns = nearest.missing.map(quoted).join(", ");
+  throw nearest.number > 0
+    ? refuseRow(nearest.number, `the header has no column ${columns}.`)
+    : refuseFile(`This is not an M-Pesa statement saved as UTF-8 CSV: no row has the columns ${columns}.`);
+}
