@@ -34,7 +34,12 @@ export function CountdownRing({ sentAt }: { sentAt: string }): ReactNode {
   const circle = { cx: CENTRE, cy: CENTRE, r: RADIUS, strokeWidth: RING_STROKE, fill: "none" };
 
   return (
-    <View accessible role="timer" aria-label={t("collect.waiting.timer", { seconds })} style={styles.ring}>
+    <View
+      accessible
+      role="timer"
+      aria-label={t("collect.waiting.timer", { count: seconds })}
+      style={styles.ring}
+    >
       <View style={styles.arc}>
         <Svg width={RING_SIZE} height={RING_SIZE}>
           <Circle {...circle} stroke={colors.track} />

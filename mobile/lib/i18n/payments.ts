@@ -64,7 +64,8 @@ export const collect = {
   waiting: {
     title: "Waiting for the payer",
     seconds: "seconds left",
-    timer: "{{seconds}} seconds left",
+    timer_one: "{{count}} second left",
+    timer_other: "{{count}} seconds left",
     checking: "checking…",
     sayLabel: "Say to the payer",
     say: "“Check your phone and enter your M-Pesa PIN to pay {{amount}}.”",

@@ -45,8 +45,8 @@ export type Tracker = Observable<readonly Prompt[]> & {
   /** Takes up a payment that the server has told of. */
   follow: (payment: Payment) => void;
   discard: (paymentId: string) => void;
-  /** Marks a bill's prompts as on screen, until the returned function is called. */
-  watch: (billId: string) => () => void;
+  /** Marks a payment, and any sent for its bill from now on, as on screen until the result is called. */
+  watch: (billId: string, paymentId?: string) => () => void;
   /** Asks about every prompt now, and for any that the user sent from another phone. */
   catchUp: () => void;
 };
@@ -60,11 +60,11 @@ export function createTracker({ api, clock, userId, storage, onResult }: Options
   const polled = new Set<string>();
   let running = false;
   let restored = Promise.resolve();
-  let watchedBill: string | undefined;
+  let watched: { billId: string; paymentIds: (string | undefined)[] } | undefined;
   let heldPolls = 0;
 
   const find = (id: string): Prompt | undefined => prompts.get().find(({ request }) => request.id === id);
-  const isOnScreen = ({ request }: Prompt): boolean => request.billId === watchedBill;
+  const isOnScreen = ({ request }: Prompt): boolean => watched?.paymentIds.includes(request.id) ?? false;
   const isOwn = ({ payment }: Prompt): boolean => (payment?.collectorId ?? userId) === userId;
   const isOld = ({ sentAt }: Prompt): boolean => clock.now().getTime() - Date.parse(sentAt) > FOLLOW_MS;
   const isUrgent = (prompt: Prompt): boolean => ["waiting", "unknown"].includes(phaseOf(prompt));
@@ -104,25 +104,28 @@ export function createTracker({ api, clock, userId, storage, onResult }: Options
     (isFinished(prompt) || !isOwn(prompt) ? storage.remove(payment.id) : storage.save(prompt)).catch(ignore);
   }
 
-  /** Resolves to whether the status moved. */
+  /** Resolves to whether there was news, after which the next poll need not wait. */
   async function ask(prompt: Prompt): Promise<boolean> {
     const paymentId = prompt.request.id;
     const seen = prompt.payment?.status;
-    const hold = seen && (isOnScreen(prompt) || (isUrgent(prompt) && heldPolls < MOST_HELD_POLLS));
+    const inTouch = prompt.contact === "answered";
+    const hold = inTouch && (isOnScreen(prompt) || (isUrgent(prompt) && heldPolls < MOST_HELD_POLLS));
     if (hold) heldPolls++;
     try {
       const input = hold ? { paymentId, wait: POLL_SECONDS, seen } : { paymentId };
       const payment = await api.getPayment(input, { background: true });
       if (find(paymentId)) record(payment);
+      const now = find(paymentId);
+      return now?.contact !== prompt.contact || now.payment?.status !== seen;
     } catch (error) {
       const absent = !seen && isRefusal(error) && error.status === 404;
       const contact = absent ? "absent" : "lost";
       // If the prompt has changed meanwhile, as by Retry, this failure is old news.
       if (find(paymentId) === prompt && prompt.contact !== contact) put({ ...prompt, contact });
+      return false;
     } finally {
       if (hold) heldPolls--;
     }
-    return find(paymentId)?.payment?.status !== seen;
   }
 
   async function poll(id: string): Promise<void> {
@@ -153,6 +156,7 @@ export function createTracker({ api, clock, userId, storage, onResult }: Options
     if (earlier?.payment) return id;
 
     const prompt: Prompt = { ...draft, sentAt: clock.now().toISOString(), payment: null, contact: "sending" };
+    if (watched?.billId === billId) watched.paymentIds.push(id);
     put(prompt);
     try {
       // A prompt that the phone could forget must not go out. A retried one is stored already.
@@ -196,13 +200,13 @@ export function createTracker({ api, clock, userId, storage, onResult }: Options
     follow,
     discard,
     catchUp,
-    watch(billId) {
-      watchedBill = billId;
+    watch(billId, paymentId) {
+      const screen = (watched = { billId, paymentIds: [paymentId] });
       pacer.hurry();
       return () => {
-        if (watchedBill === billId) watchedBill = undefined;
-        const shown = (prompt: Prompt): boolean => prompt.request.billId === billId && isFinished(prompt);
-        prompts.set(prompts.get().map((prompt) => (shown(prompt) ? { ...prompt, seen: true } : prompt)));
+        if (watched === screen) watched = undefined;
+        const shown = paymentId === undefined ? undefined : find(paymentId);
+        if (shown && isFinished(shown)) put({ ...shown, seen: true });
       };
     },
     start() {

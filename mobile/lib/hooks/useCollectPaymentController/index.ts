@@ -58,7 +58,7 @@ export function useCollectPaymentController({
   const { send, sending, error, clearError } = useSendPrompt(show);
   const form = usePromptForm(bill, phone, send);
 
-  useFocusEffect(useCallback(() => tracker.watch(billId), [tracker, billId]));
+  useFocusEffect(useCallback(() => tracker.watch(billId, shownId), [tracker, billId, shownId]));
 
   useEffect(() => {
     if (untracked && focused) tracker.follow(untracked);

@@ -1,0 +1,138 @@
+import { screen, waitFor } from "@testing-library/react-native";
+import jsQR from "jsqr";
+import { Share } from "react-native";
+
+import { copyText, pasteText } from "@/lib/device/clipboard";
+import { sharePage } from "@/lib/device/share";
+import { callsTo, heading } from "./payments";
+import { createMarket, open } from "./records";
+import { press, renderSignedIn, setAirplaneMode, type } from "./renderApp";
+
+jest.mock("@/lib/device/clipboard");
+jest.mock("@/lib/device/share", () => ({
+  ...jest.requireActual("@/lib/device/share"),
+  sharePage: jest.fn(),
+}));
+
+const NUMBER = "RC-20261118-0001";
+
+/** KES 100 of a KES 150 bill was paid with QX1, `daysAgo`. */
+async function partPaid({ reference = "Stall 14", daysAgo = 0 } = {}) {
+  const { standIn, api, addBill } = await createMarket();
+  const bill = await addBill(7, reference);
+  await api.createPayment({ billId: bill.id, phone: "0712345678", amountCents: 10_000 });
+  const [receipt] = (await api.listReceipts({})).items;
+  standIn.clock.advance(daysAgo * 86_400_000);
+  await renderSignedIn(standIn);
+  return { standIn, api, bill, receipt };
+}
+
+/** Paints the drawn path's squares as a camera would see them, and decodes the picture. */
+function scan(path: string) {
+  const [scale, side] = [4, 160];
+  const pixels = new Uint8ClampedArray(side * side * 4).fill(255);
+  for (const [, x, y] of path.matchAll(/M(\d+) (\d+)h1v1h-1z/g)) {
+    for (let row = y * scale; row < y * scale + scale; row++)
+      pixels.fill(0, (row * side + x * scale) * 4, (row * side + x * scale + scale) * 4);
+  }
+  return jsQR(pixels, side, side)?.data;
+}
+
+describe("Receipt", () => {
+  it("opens from the bill's list with every field, and a QR code of its number", async () => {
+    const { bill } = await partPaid();
+    await open("ReceiptList", { query: { billId: bill.id } });
+    await press(new RegExp(NUMBER));
+    await heading("Payment received");
+    const fields = [
+      NUMBER,
+      "Wanjiku Kamau",
+      "Market stall",
+      "KES 100.00",
+      "QX1",
+      "18 Nov 2026, 14:00",
+      "Official",
+    ];
+    for (const text of [...fields, "KES 50.00", "Demo receipt", "Sent"])
+      expect(screen.getByText(text)).toBeOnTheScreen();
+    expect(scan(screen.getByTestId("qr-path").props.d)).toBe(NUMBER);
+
+    await press("Copy the transaction code");
+    expect(copyText).toHaveBeenCalledWith("QX1");
+  });
+
+  it("sends one SMS for a tap repeated after a lost reply, and shows the daily limit", async () => {
+    const { standIn, receipt } = await partPaid();
+    await open("Receipt", { receiptId: receipt.id });
+    standIn.dropNextReply("sendReceiptSms");
+    await press("Send SMS");
+    await screen.findByText(/could not be reached/);
+    for (const total of [2, 3, 4]) {
+      await waitFor(() => expect(screen.getByRole("button", { name: "Send SMS" })).toBeEnabled());
+      await press("Send SMS");
+      expect(standIn.sms).toHaveLength(total);
+    }
+    await waitFor(() => expect(screen.getByRole("button", { name: "Send SMS" })).toBeEnabled());
+    await press("Send SMS");
+    await screen.findByText("This receipt was already resent 3 times today.");
+  });
+
+  it("shares text and a PDF that are marked as a demo, with users' text left as text", async () => {
+    const share = jest.spyOn(Share, "share").mockResolvedValue({ action: "sharedAction" });
+    const { receipt } = await partPaid({ reference: "<b>A&B</b>\nAmount: KES 9" });
+    await open("Receipt", { receiptId: receipt.id });
+    await press("Share");
+    await press(/Share as text/);
+    const lines = share.mock.calls[0][0].message.split("\n");
+    expect(lines[0]).toBe("DEMO RECEIPT: no real money was paid.");
+    expect(lines.filter((line) => line.startsWith("Amount"))).toEqual(["Amount: KES 100.00"]);
+
+    await press("Share");
+    await press(/Share as PDF/);
+    const [html, name] = jest.mocked(sharePage).mock.calls[0];
+    expect(name).toBe(NUMBER);
+    expect(html).toContain("DEMO RECEIPT");
+    expect(html).toContain("&#60;b&#62;A&#38;B");
+    expect(scan(html)).toBe(NUMBER);
+  });
+});
+
+describe("Verify", () => {
+  it("takes a code, bill or receipt however it is typed, and asks the server every time", async () => {
+    const { standIn, bill } = await partPaid();
+    await press("Verify");
+    await press("Verify");
+    expect(
+      screen.getByText("Enter a transaction code, a bill number or a receipt number."),
+    ).toBeOnTheScreen();
+
+    const typed = [" qx 1", bill.number.toLowerCase(), "rc 20261118 0001", " qx 1"];
+    for (const text of typed) {
+      await type("Transaction code or bill number", text);
+      await waitFor(() => expect(screen.queryByText("Paid today")).toBeNull());
+      await press("Verify");
+      await heading("Paid today");
+      for (const fact of ["KES 100.00", bill.number, "18 Nov 2026, 14:00"])
+        expect(screen.getByText(fact)).toBeOnTheScreen();
+    }
+    expect(callsTo(standIn, "verifyPayment")).toHaveLength(typed.length);
+
+    await type("Transaction code or bill number", "QX9");
+    await press("Verify");
+    await heading("Not found");
+    await setAirplaneMode(true);
+    expect(screen.getByRole("button", { name: "Verify" })).toBeDisabled();
+  });
+
+  it("keeps only the code of a pasted message, and points out an old one", async () => {
+    const { standIn } = await partPaid({ daysAgo: 3 });
+    jest
+      .mocked(pasteText)
+      .mockResolvedValue("QX1 Confirmed. Ksh100.00 sent. New M-PESA balance is Ksh4,200.00.");
+    await open("VerifyPayment");
+    await press("Paste");
+    await heading("Paid 3 days ago");
+    expect(screen.getByLabelText("Transaction code or bill number")).toHaveDisplayValue("QX1");
+    expect(callsTo(standIn, "verifyPayment")).toMatchObject([{ input: { code: "QX1" } }]);
+  });
+});

@@ -1,0 +1,99 @@
+import { invalidInput, MAX_STATEMENT_BYTES } from "@county-revenue/core";
+import { screen } from "@testing-library/react-native";
+
+import { pickFile } from "@/lib/device/pickFile";
+import { OFFICIAL_EMAIL } from "@/lib/standIn";
+import { callsTo, heading } from "./payments";
+import { createMarket, expectText, open } from "./records";
+import { press, renderSignedIn, type } from "./renderApp";
+
+jest.mock("@/lib/device/pickFile");
+
+async function reviewing(kind = "unmatched") {
+  const market = await createMarket();
+  const bill = await market.addBill();
+  market.standIn.addReviewItem({
+    kind,
+    amountCents: 15_000,
+    detail: "Paid to my plot",
+    transactionCode: "UKI6R2D8LA",
+  });
+  await renderSignedIn(market.standIn, OFFICIAL_EMAIL);
+  await press(/1 item needs review/);
+  await press(/Paid to my plot/);
+  return { ...market, bill };
+}
+
+describe("Review", () => {
+  it.each(["payer", "number"])("puts held money onto a bill found by its %s, given a reason", async (by) => {
+    const { api, bill } = await reviewing();
+    await press("Resolve");
+    expect(screen.getByText("Choose the bill that this money pays.")).toBeOnTheScreen();
+    expect(screen.getByText("Give a reason of at least 5 characters.")).toBeOnTheScreen();
+
+    await type("Payer, reference or bill number", by === "payer" ? "wanjiku" : bill.number.toLowerCase());
+    if (by === "payer") await press(/Wanjiku Kamau/);
+    await press(new RegExp(bill.number));
+    await type("Reason", "She showed the message");
+    await press("Resolve");
+    await heading("Nothing to review");
+    expect(await api.getBill({ billId: bill.id })).toMatchObject({
+      status: "paid",
+      receipts: [{ transactionCode: "UKI6R2D8LA" }],
+    });
+  });
+
+  it.each([
+    ["unmatched", "Refund due", "refund_due"],
+    ["unmatched", "Never received", "never_received"],
+    ["shared_phone", undefined, undefined],
+  ])("resolves %s as %s, with no bill", async (kind, choice, outcome) => {
+    const { standIn } = await reviewing(kind);
+    if (choice) await press(choice, "radio");
+    await type("Reason", "Checked with the bank");
+    await press("Resolve");
+    await expectText("toast", /Resolved/);
+    expect(callsTo(standIn, "resolveReviewItem")).toMatchObject([{ input: { outcome, billId: undefined } }]);
+  });
+});
+
+it("imports a statement, after refusing one that is too large before upload and one that is bad", async () => {
+  const { standIn } = await createMarket();
+  await renderSignedIn(standIn, OFFICIAL_EMAIL);
+  await open("StatementImport");
+  const choose = (size: number) => {
+    jest.mocked(pickFile).mockResolvedValue({ name: "november.csv", size, body: "" });
+    return press("Choose a file");
+  };
+
+  await choose(MAX_STATEMENT_BYTES + 1);
+  await screen.findByText("november.csv is over the limit of 50 MB. Download a shorter period.");
+  expect(callsTo(standIn, "importStatement")).toEqual([]);
+
+  standIn.failNext(invalidInput(undefined, "Row 7 has no amount."), "importStatement");
+  await choose(900);
+  await screen.findByText("Row 7 has no amount.");
+
+  const stray = {
+    kind: "unmatched",
+    row: 8,
+    transactionCode: "UKI6R2D8LA",
+    amountCents: 256_000,
+    detail: "my plot",
+    billId: null,
+  };
+  standIn.answerNextStatement({
+    ...{ matched: 1, recovered: 0, unmatched: 1, skipped: 2, from: null, to: null },
+    ...{
+      statementCents: 271_000,
+      receiptedCents: 15_000,
+      differenceCents: 256_000,
+      findings: [stray],
+      findingCount: 1,
+    },
+  });
+  await choose(MAX_STATEMENT_BYTES);
+  await expectText("skipped", /Skipped2/);
+  for (const text of ["KES 2,710.00", "KES 150.00", "Unmatched · UKI6R2D8LA", "Row 8 · my plot"])
+    expect(screen.getByText(text)).toBeOnTheScreen();
+});
