@@ -385,6 +385,11 @@ CREATE INDEX "bills_zone" ON "bills" USING btree ("zone_id","position");--> stat
 CREATE INDEX "bills_payer" ON "bills" USING btree ("payer_id","position");--> statement-breakpoint
 CREATE INDEX "bills_reference" ON "bills" USING btree ("reference_key" text_pattern_ops,"created_on");--> statement-breakpoint
 CREATE INDEX "bills_reference_payer" ON "bills" USING btree ("reference_key","payer_id","zone_id");--> statement-breakpoint
+CREATE INDEX "bills_zone_reference" ON "bills" USING btree ("zone_id","reference_key","payer_id");--> statement-breakpoint
+CREATE INDEX "bills_unpaid" ON "bills" USING btree ("position","last_day_of_grace","zone_id") WHERE "bills"."balance_cents" > 0;--> statement-breakpoint
+CREATE INDEX "bills_zone_unpaid" ON "bills" USING btree ("zone_id","position","last_day_of_grace") WHERE "bills"."balance_cents" > 0;--> statement-breakpoint
+CREATE INDEX "bills_partly_paid" ON "bills" USING btree ("position","last_day_of_grace","zone_id") WHERE "bills"."balance_cents" > 0 and "bills"."paid_cents" > 0;--> statement-breakpoint
+CREATE INDEX "bills_cancelled_position" ON "bills" USING btree ("position","zone_id") WHERE "bills"."cancelled_at" is not null;--> statement-breakpoint
 CREATE INDEX "bills_collector" ON "bills" USING btree ("collector_id","stream_id","position");--> statement-breakpoint
 CREATE INDEX "bills_owing" ON "bills" USING btree ("balance_cents","position") WHERE "bills"."balance_cents" > 0;--> statement-breakpoint
 CREATE INDEX "bills_owing_by_stream" ON "bills" USING btree ("stream_id","balance_cents","position") WHERE "bills"."balance_cents" > 0;--> statement-breakpoint

@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto";
 import { fileURLToPath } from "node:url";
 import { sql } from "drizzle-orm";
 import pg from "pg";
-import { type Database, queryRows } from "@/lib/db/database";
+import { type Database, type Db, queryRows } from "@/lib/db/database";
 import { openEmbedded } from "@/lib/db/embedded";
 import { openPostgres } from "@/lib/db/postgres";
 import { createLog } from "@/lib/runtime/log";
@@ -33,14 +33,16 @@ export async function openTestDatabase(): Promise<Database> {
   return { ...database, close: () => database.close().then(drop) };
 }
 
+export async function tableNames(db: Db) {
+  const query = sql`select tablename as name from pg_tables where schemaname = 'public'`;
+  return (await queryRows<{ name: string }>(db, query)).map(({ name }) => name);
+}
+
 export async function emptyDatabase({ db }: Database) {
-  const tables = await queryRows<{ name: string }>(
-    db,
-    sql`select tablename as name from pg_tables where schemaname = 'public'`,
-  );
+  const tables = await tableNames(db);
   await db.transaction(async (tx) => {
     // Turns off the triggers that keep receipts and the audit trail from being removed.
     await tx.execute(sql`set local session_replication_role = replica`);
-    for (const { name } of tables) await tx.execute(sql`delete from ${sql.identifier(name)}`);
+    for (const name of tables) await tx.execute(sql`delete from ${sql.identifier(name)}`);
   });
 }

@@ -29,3 +29,6 @@ export async function fetchRoute(url: string | URL | Request, init?: RequestInit
   const params = Object.fromEntries(segments.map(([name, value]) => [name, decodeURIComponent(value)]));
   return route.handler(request, { params: Promise.resolve(params) });
 }
+
+/** All but the catch-all, which only says that there is no such route. */
+export const apiRoutes = routes.filter(({ path }) => path !== "/[...path]");

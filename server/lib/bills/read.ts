@@ -6,7 +6,7 @@ import {
   type ParsedInput,
   proposePenalties,
 } from "@county-revenue/core";
-import { and, eq } from "drizzle-orm";
+import { and, eq, inArray } from "drizzle-orm";
 import { activeRules } from "@/lib/admin/penaltyRules";
 import { inActorZones } from "@/lib/auth/scope";
 import { foundRow } from "@/lib/db/database";
@@ -54,7 +54,10 @@ export async function listBills(
 ): Promise<Page<Bill>> {
   const today = nairobiDay(clock.now());
   const paging = pager(request, "desc", [[bills.position, "integer"]]);
-  const rows = await selectBills(db)
+  // The page is chosen before the joins, so that only its own bills have their names looked up.
+  const onPage = db
+    .select({ id: bills.id })
+    .from(bills)
     .where(
       and(
         inActorZones(actor, bills.zoneId),
@@ -67,6 +70,9 @@ export async function listBills(
     )
     .orderBy(...paging.orderBy)
     .limit(paging.limit);
+  const rows = await selectBills(db)
+    .where(inArray(bills.id, onPage))
+    .orderBy(...paging.orderBy);
   return paging.page(
     rows,
     ({ bill }) => [bill.position],

@@ -48,7 +48,7 @@ function referencePass({ db, actor }: StaffServices, key: string): SearchPass {
       [bills.payerId, "id"],
     ],
     finds: exists(ofPayer()),
-    read(paging, unseen) {
+    async read(paging, unseen) {
       const references = db
         .selectDistinct({ key: bills.referenceKey, payerId: bills.payerId })
         .from(bills)
@@ -56,13 +56,20 @@ function referencePass({ db, actor }: StaffServices, key: string): SearchPass {
         .orderBy(...paging.orderBy)
         .as("matched");
       const isFirst = notExists(ofPayer(lt(other.referenceKey, references.key)));
-      return db
-        .select({ payer: payers, key: references.key })
+      // Lateral and limited, so that payers are looked up one by one until the page is full.
+      const payer = db
+        .select()
+        .from(payers)
+        .where(and(eq(payers.id, references.payerId), isFirst, unseen, inActorZones(actor, payers.zoneId)))
+        .limit(1)
+        .as("payer");
+      const rows = await db
+        .select()
         .from(references)
-        .innerJoin(payers, eq(payers.id, references.payerId))
-        .where(and(isFirst, unseen, inActorZones(actor, payers.zoneId)))
+        .crossJoinLateral(payer)
         .orderBy(references.key, references.payerId)
         .limit(paging.limit);
+      return rows.map((row) => ({ payer: row.payer, key: row.matched.key }));
     },
   };
 }

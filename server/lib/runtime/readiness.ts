@@ -1,4 +1,11 @@
-import { addMilliseconds, LIVE_STATUSES, MINUTE_MS, PROMPT_TIMEOUT_MS } from "@county-revenue/core";
+import {
+  addMilliseconds,
+  type Endpoint,
+  field,
+  LIVE_STATUSES,
+  MINUTE_MS,
+  PROMPT_TIMEOUT_MS,
+} from "@county-revenue/core";
 import { and, eq, lt } from "drizzle-orm";
 import { z } from "zod";
 import { messages, payments } from "@/lib/db/schema";
@@ -8,12 +15,21 @@ import type { Services } from "./services";
 /** The worker times a prompt out within seconds, so one still live this long means that no worker runs. */
 const STUCK_AFTER_MS = PROMPT_TIMEOUT_MS + MINUTE_MS;
 
-export const readiness = z.object({
+const readiness = z.object({
   ok: z.literal(true),
   stuckPayments: z.int().describe("Prompts still waiting well past their timeout. It should be 0"),
   unknownPayments: z.int().describe("Prompts that timed out, and whose result M-Pesa has not given"),
   outbox: z.object({ sms: z.int(), mail: z.int() }).describe("Messages waiting to be sent"),
 });
+
+export const readinessEndpoint = {
+  summary: "Whether the database answers, and how much work is waiting. For monitoring",
+  method: "GET",
+  path: "/ready",
+  access: "public",
+  input: field.noInput,
+  output: readiness,
+} as const satisfies Endpoint;
 
 export async function measureReadiness({
   db,

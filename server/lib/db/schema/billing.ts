@@ -105,6 +105,20 @@ export const bills = pgTable(
     index("bills_payer").on(bill.payerId, bill.position),
     index("bills_reference").on(bill.referenceKey.op("text_pattern_ops"), bill.createdOn),
     index("bills_reference_payer").on(bill.referenceKey, bill.payerId, bill.zoneId),
+    index("bills_zone_reference").on(bill.zoneId, bill.referenceKey, bill.payerId),
+    // Lists by status, newest first. Most bills are paid, so the rest would be slow to find among them.
+    index("bills_unpaid")
+      .on(bill.position, bill.lastDayOfGrace, bill.zoneId)
+      .where(sql`${bill.balanceCents} > 0`),
+    index("bills_zone_unpaid")
+      .on(bill.zoneId, bill.position, bill.lastDayOfGrace)
+      .where(sql`${bill.balanceCents} > 0`),
+    index("bills_partly_paid")
+      .on(bill.position, bill.lastDayOfGrace, bill.zoneId)
+      .where(sql`${bill.balanceCents} > 0 and ${bill.paidCents} > 0`),
+    index("bills_cancelled_position")
+      .on(bill.position, bill.zoneId)
+      .where(sql`${bill.cancelledAt} is not null`),
     index("bills_collector").on(bill.collectorId, bill.streamId, bill.position),
     // The overdue list, largest first, under each filter.
     index("bills_owing")

@@ -1,0 +1,158 @@
+import { randomUUID } from "node:crypto";
+import type { Endpoint, EndpointName, Input } from "@county-revenue/core";
+import { endpoints } from "@county-revenue/core";
+import { sql } from "drizzle-orm";
+import { queryRows } from "@/lib/db/database";
+import { BASE_URL, startCounty, type TestCounty } from "../county";
+import { tableNames } from "../database";
+import { addBill, addPayer, addStream, recordLivePrompt, recordPayment } from "../records";
+import { fetchRoute } from "../routes";
+
+/** A county with one of every record, all in the collector's zone, and a collector from another zone. */
+export async function startFurnishedCounty() {
+  const county = await startCounty();
+  const { api } = county.official;
+  const outsider = await county.addStaff("collector", "Outsider", [(await county.addZone("Pangani")).id]);
+  const { id: streamId } = await addStream(county);
+  const rule = await api.createPenaltyRule({ streamId, kind: "flat", value: 100, graceDays: 0 });
+  const payer = await addPayer(county, { idNumber: "ID23456789" });
+  const overdue = { payerId: payer.id, streamId, reference: "KDA 123A", dueDate: "2026-11-01" };
+  const bill = await addBill(county, overdue);
+  const penalty = await api.createPenalty({
+    billId: bill.id,
+    kind: "late",
+    amountCents: 100,
+    reason: "Paid late",
+  });
+  const prompted = await addBill(county, overdue);
+  await api.remindAboutBill({ billId: prompted.id });
+  await recordLivePrompt(county, prompted.id, "254722000111");
+  const overpaid = await addBill(county, overdue);
+  await recordPayment(county, overpaid.id, 20_000);
+  const [receipt] = (await api.getBill({ billId: overpaid.id })).receipts;
+  const [item] = (await api.listReviewItems({})).items;
+
+  const bills = [bill, prompted, overpaid].flatMap(({ id, number, payCode }) => [id, number, payCode]);
+  const person = [payer.id, payer.name, payer.phone, payer.idNumber!, bill.reference];
+  return {
+    ...county,
+    ...{ outsider, streamId, ruleId: rule.id, payerId: payer.id, billId: bill.id, penaltyId: penalty.id },
+    ...{ receipt, itemId: item.id },
+    /** Text that would show that a record of the zone had leaked. */
+    secrets: [...bills, ...person, penalty.id, receipt.id, receipt.number, receipt.paymentId],
+  };
+}
+
+export type FurnishedCounty = Awaited<ReturnType<typeof startFurnishedCounty>>;
+
+/**
+ * What a collector from another zone gets: `404`; `filtered`, an answer without the zone's records, which others do
+ * see; or `same`, for an answer that holds none anyway. Officials' routes refuse every collector.
+ */
+type Outside = 404 | "filtered" | "same" | "officials";
+
+type Samples = { [Name in EndpointName]: [Outside, (county: FurnishedCounty) => Input<Name>] };
+
+const phone = "0733000222";
+const today = { from: "2026-11-18", to: "2026-11-18" };
+const none = () => ({});
+
+/** A valid request for every endpoint. The tests fail for a route that has none. */
+export const SAMPLES: Samples = {
+  getHealth: ["same", none],
+  requestCode: ["same", (c) => ({ email: c.collector.email })],
+  verifyCode: ["same", (c) => ({ email: c.collector.email, code: "123456" })],
+  getSession: ["same", none],
+  signOut: ["same", none],
+  getHome: ["same", none],
+  listZones: ["same", none],
+  createZone: ["officials", () => ({ name: "Pumwani" })],
+  updateZone: ["officials", (c) => ({ zoneId: c.zone.id, name: "Pumwani" })],
+  listUsers: ["officials", none],
+  createUser: [
+    "officials",
+    () => ({ name: "Ali", email: "ali@county.example", role: "collector", zoneIds: [] }),
+  ],
+  updateUser: ["officials", (c) => ({ userId: c.outsider.id, role: "official" })],
+  listStreams: ["same", none],
+  createStream: [
+    "officials",
+    () => ({ name: "Parking", code: "P", unitRateCents: 1, unit: "day", defaultDueDays: 0 }),
+  ],
+  updateStream: ["officials", ({ streamId }) => ({ streamId, unitRateCents: 1 })],
+  listPenaltyRules: ["same", none],
+  createPenaltyRule: ["officials", ({ streamId }) => ({ streamId, kind: "flat", value: 1, graceDays: 0 })],
+  updatePenaltyRule: ["officials", ({ ruleId }) => ({ ruleId, active: false })],
+  listAuditEntries: ["officials", none],
+  listPayers: ["filtered", () => ({ q: "kda" })],
+  getPayer: [404, ({ payerId }) => ({ payerId })],
+  createPayer: [404, (c) => ({ name: "Ali", phone, zoneId: c.zone.id })],
+  updatePayer: [404, ({ payerId }) => ({ payerId, phone })],
+  listBills: ["filtered", ({ payerId }) => ({ payerId })],
+  getBill: [404, ({ billId }) => ({ billId })],
+  createBill: [404, ({ payerId, streamId }) => ({ payerId, streamId, quantity: 1, reference: "A1" })],
+  cancelBill: ["officials", ({ billId }) => ({ billId })],
+  listPenalties: ["filtered", ({ billId }) => ({ billId })],
+  createPenalty: [404, ({ billId }) => ({ billId, kind: "late", amountCents: 100, reason: "Paid late" })],
+  waivePenalty: ["officials", ({ penaltyId }) => ({ penaltyId })],
+  listReminders: ["filtered", none],
+  remindAboutBill: [404, ({ billId }) => ({ billId })],
+  remindPayer: [404, ({ payerId }) => ({ payerId })],
+  sync: [
+    "filtered",
+    ({ payerId }) => ({
+      operations: [{ id: randomUUID(), type: "payer.update", body: { id: payerId, phone } }],
+    }),
+  ],
+  listRegulars: ["filtered", ({ streamId }) => ({ streamId, q: "kda" })],
+  quickPay: [404, ({ streamId, zone }) => ({ streamId, zoneId: zone.id, reference: "A1", phone })],
+  createPayment: [404, ({ billId }) => ({ billId, phone, amountCents: 100 })],
+  getPayment: [404, (c) => ({ paymentId: c.receipt.paymentId })],
+  listPayments: ["filtered", none],
+  verifyPayment: ["filtered", (c) => ({ receipt: c.receipt.number })],
+  listReceipts: ["filtered", none],
+  getReceipt: [404, (c) => ({ receiptId: c.receipt.id })],
+  sendReceiptSms: [404, (c) => ({ receiptId: c.receipt.id })],
+  listReviewItems: ["officials", none],
+  resolveReviewItem: ["officials", ({ itemId }) => ({ itemId, reason: "Refunded in cash" })],
+  importStatement: ["officials", none],
+  getReport: ["filtered", () => today],
+  listOverdueBills: ["filtered", none],
+  exportReport: ["filtered", () => today],
+};
+
+const STATEMENT = [
+  "Receipt No.,Completion Time,Details,Transaction Status,Paid In,Withdrawn,A/C No.",
+  "UKI4X7Q0OB,2026-11-18 10:00:00,Pay Bill,Completed,150.00,,Stall 9",
+].join("\n");
+
+export function nameOf(endpoint: Endpoint) {
+  return (Object.keys(endpoints) as EndpointName[]).find((name) => endpoints[name] === endpoint);
+}
+
+/** Sends the input as it is, where the typed client would tidy it. */
+export async function send(endpoint: Endpoint, token: string | null, input: object, rawBody?: string) {
+  const fields: Record<string, unknown> = { ...input };
+  const path = endpoint.path.replace(/:(\w+)/g, (_segment, name) => {
+    const value = encodeURIComponent(String(fields[name]).toWellFormed());
+    delete fields[name];
+    return value;
+  });
+  const isGet = endpoint.method === "GET";
+  const query = isGet ? `?${new URLSearchParams(fields as Record<string, string>)}` : "";
+  const response = await fetchRoute(BASE_URL + path + query, {
+    method: endpoint.method,
+    headers: token ? { Authorization: `Bearer ${token}` } : {},
+    body: isGet ? undefined : (rawBody ?? (endpoint.upload ? STATEMENT : JSON.stringify(fields))),
+  });
+  return { status: response.status, text: await response.text() };
+}
+
+/** Every row of the database, to compare before and after. */
+export async function everyRow({ db, services }: TestCounty) {
+  await services.background.idle();
+  const dumps = (await tableNames(db)).map(
+    (name) => sql`select ${name}::text || t::text as row from ${sql.identifier(name)} t`,
+  );
+  return queryRows(db, sql`${sql.join(dumps, sql` union all `)} order by 1`);
+}
