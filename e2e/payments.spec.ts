@@ -1,0 +1,171 @@
+import { expect, openApp, test as base } from "./support";
+import {
+  arrangeMarket,
+  button,
+  expectHeading,
+  openBill,
+  payerChooses,
+  sendPrompt,
+  shown,
+  textbox,
+} from "./support/payments";
+
+/** Signed in on Home, in a county with an open bill of KES 150. */
+const test = base.extend({
+  market: [
+    async ({ page, demo }, provide) => {
+      const market = await arrangeMarket(demo);
+      const bill = await market.addBill();
+      await openApp(page, demo);
+      await provide({ ...market, bill, readBill: () => market.api.getBill({ billId: bill.id }) });
+    },
+    { auto: true },
+  ],
+});
+
+test("2. Successful push payment", async ({ page, demo, market }) => {
+  await sendPrompt(page);
+  await payerChooses(demo, "pay");
+  await expectHeading(page, "Payment received");
+  const { status, balanceCents, receipts } = await market.readBill();
+  expect({ status, balanceCents, receipts: receipts.length }).toEqual({
+    status: "paid",
+    balanceCents: 0,
+    receipts: 1,
+  });
+  await expect(shown(page, receipts[0].number)).toBeVisible();
+  await expect(shown(page, receipts[0].transactionCode)).toBeVisible();
+
+  await button(page, "Back").click();
+  await expect(page.getByTestId("balance")).toContainText("KES 0.00");
+});
+
+test("3. Declined push payment", async ({ page, demo, market }) => {
+  await sendPrompt(page);
+  await payerChooses(demo, "insufficient_funds");
+  await expect(shown(page, "The payer has insufficient funds.")).toBeVisible();
+  await expect(shown(page, market.bill.payCode)).toBeVisible();
+  expect(await market.readBill()).toMatchObject({ status: "open", receipts: [] });
+
+  await button(page, "Retry").click();
+  await payerChooses(demo, "pay");
+  await expectHeading(page, "Payment received");
+});
+
+test("4. Prompt timeout", async ({ page, demo, market }) => {
+  await sendPrompt(page);
+  await payerChooses(demo, "ignore");
+  await demo.skip(90);
+  await expectHeading(page, "Timed out");
+  expect((await market.readBill()).payments).toMatchObject([{ status: "timeout" }]);
+  await button(page, "Verify").click();
+  await expectHeading(page, "Not confirmed yet");
+});
+
+test("5. Repeated transaction code", async ({ page, demo, market }) => {
+  await market.addBill("Stall 15");
+  await sendPrompt(page);
+  await payerChooses(demo, "pay");
+  await expectHeading(page, "Payment received");
+  await button(page, "Next customer").click();
+
+  await openBill(page, "Stall 15");
+  await button(page, "Verify").click();
+  await textbox(page, "Transaction code").fill((await market.readBill()).receipts[0].transactionCode);
+  await button(page, "Verify").click();
+  await expectHeading(page, `Already used on bill ${market.bill.number}`);
+});
+
+test("9. Phone validation", async ({ page, demo, market }) => {
+  await openBill(page);
+  await button(page, "Collect Payment").click();
+  await textbox(page, "Phone number").fill("0712345678");
+  await button(page, "Send prompt").click();
+  await payerChooses(demo, "cancel");
+
+  await button(page, "Change details").click();
+  await textbox(page, "Phone number").fill("12345");
+  await button(page, "Send prompt").click();
+  await expect(shown(page, "Enter a valid mobile number.")).toBeVisible();
+  expect((await market.readBill()).payments).toMatchObject([{ phone: "254712345678" }]);
+});
+
+test("a late payment turns the timed-out screen into the receipt", async ({ page, demo }) => {
+  await sendPrompt(page);
+  await payerChooses(demo, "ignore");
+  await demo.skip(90);
+  await expectHeading(page, "Timed out");
+  await payerChooses(demo, "pay_late");
+  await expectHeading(page, "Payment received");
+});
+
+test("a payment whose callback is lost is receipted, with its code awaited", async ({ page, demo }) => {
+  await sendPrompt(page);
+  await payerChooses(demo, "pay_callback_lost");
+  await demo.skip(90);
+  await expectHeading(page, "Payment received");
+  await expect(shown(page, "code awaited")).toBeVisible();
+});
+
+test("a prompt resumes after a reload, and its result is announced on any screen", async ({
+  page,
+  demo,
+  market,
+}) => {
+  await sendPrompt(page);
+  await page.reload();
+  await expect(button(page, /Stall 14.*Waiting/)).toBeVisible();
+  await page.getByRole("tab", { name: "Profile" }).click();
+  await payerChooses(demo, "pay");
+  await page.getByTestId("toast").filter({ hasText: "Stall 14 paid KES 150.00." }).click();
+  await expectHeading(page, "Payment received");
+  expect((await market.readBill()).payments).toHaveLength(1);
+});
+
+test("losing signal reads as unknown, and the result comes with the signal", async ({
+  page,
+  context,
+  demo,
+  expectedErrors,
+}) => {
+  expectedErrors.push(/net::ERR_/);
+  await sendPrompt(page);
+  await context.setOffline(true);
+  await expectHeading(page, "Status unknown");
+  await payerChooses(demo, "pay");
+  await context.setOffline(false);
+  await expectHeading(page, "Payment received");
+});
+
+test("a returning stall takes at most 4 taps from Home to a sent prompt, and no typing", async ({
+  page,
+  demo,
+  market,
+}) => {
+  await button(page, "Quick Pay").click();
+  await textbox(page, "Reference").fill("KDA 123A");
+  await textbox(page, "Phone number").fill("0722000111");
+  await button(page, "Continue").click();
+  await button(page, "Send prompt").click();
+  await payerChooses(demo, "pay");
+  await expectHeading(page, "Payment received");
+
+  await button(page, "Next customer").click();
+  await button(page, "Back").click();
+  await page.getByRole("tab", { name: "Profile" }).click();
+  await Promise.all([page.waitForResponse(/sign-out/), button(page, /Sign out/).click()]);
+  await demo.skip(24 * 60 * 60);
+  await openApp(page, demo);
+  await page.evaluate(() => {
+    const counts = (globalThis.counts = { pointerdown: 0, input: 0 });
+    for (const type in counts) addEventListener(type, () => counts[type]++, true);
+  });
+  await button(page, "Quick Pay").click();
+  await button(page, /KDA 123A 0722 000 111/).click();
+  await button(page, "Send prompt").click();
+  await expect(shown(page, "Prompt sent to 0722 000 111")).toBeVisible();
+  expect(await page.evaluate(() => globalThis.counts)).toEqual({ pointerdown: 3, input: 0 });
+  expect((await (await demo.signIn()).api.listPayments({ state: "live" })).items).toMatchObject([
+    { amountCents: market.stream.unitRateCents },
+  ]);
+});
