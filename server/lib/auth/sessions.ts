@@ -56,7 +56,10 @@ export async function authenticate({ db, clock }: Services, request: Request): P
   return session.actor;
 }
 
-export async function startSession({ db, clock }: Services, userId: string): Promise<string> {
+export async function startSession(
+  { db, clock }: Pick<Services, "db" | "clock">,
+  userId: string,
+): Promise<string> {
   const token = randomSecret(TOKEN_BYTES);
   const now = clock.now();
   await db
