@@ -7,6 +7,7 @@ import { version } from "../../package.json";
 import { check } from "./commands/check";
 import { demo } from "./commands/demo";
 import { init } from "./commands/init";
+import { rebuildTotals } from "./commands/rebuildTotals";
 import { registerPaybill } from "./commands/registerPaybill";
 import { serve } from "./commands/serve";
 
@@ -72,6 +73,11 @@ program
   .command("register-paybill")
   .description("tell M-Pesa where to send Paybill payments; in production it accepts this only once")
   .action(registerPaybill);
+
+program
+  .command("rebuild-totals")
+  .description("work out the reports' running totals afresh; bills and payments wait meanwhile")
+  .action(rebuildTotals);
 
 try {
   await program.parseAsync();

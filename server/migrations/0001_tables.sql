@@ -307,7 +307,7 @@ CREATE TABLE "collection_totals" (
 	"zone_id" uuid,
 	"collector_id" uuid,
 	"slot" smallint NOT NULL,
-	"channel" text,
+	"channel" text NOT NULL,
 	"receipt_count" integer NOT NULL,
 	"collected_cents" bigint NOT NULL,
 	CONSTRAINT "collection_totals_key" UNIQUE NULLS NOT DISTINCT("grain","day","stream_id","zone_id","collector_id","channel","slot")

@@ -16,6 +16,10 @@ const NEEDS_QUOTES = /[",;\t\r\n]/;
 /** Each cell is ready to write: anything that a person typed has been through `csvText`. */
 export type CsvColumns<Row> = readonly (readonly [heading: string, cell: (row: Row) => string | number])[];
 
+export function csvColumns<Row>(columns: CsvColumns<Row>): CsvColumns<Row> {
+  return columns;
+}
+
 /** Typed text as a cell. A leading apostrophe keeps a spreadsheet from running it as a formula. */
 export function csvText(text: string | null): string {
   if (text === null) return "";

@@ -2,7 +2,7 @@ import type { DayRange, Report } from "../api/reports";
 import { BILL_STATUSES, type BillStatus } from "../bills/ledger";
 import { nairobiDay } from "../calendar";
 import { formatPlainAmount } from "../money";
-import { type CsvColumns, csvText } from "./csv";
+import { csvColumns, csvText } from "./csv";
 import { AGEING_BAND_NAMES, CHANNEL_NAMES } from "./tables";
 
 /** One figure of a report. A figure that ignores the range has today as both of its dates. */
@@ -13,16 +13,14 @@ export interface SummaryLine extends DayRange {
   cents?: number;
 }
 
-type Collected = Report["byDay" | "byChannel"][number];
-
-export const SUMMARY_COLUMNS: CsvColumns<SummaryLine> = [
+export const SUMMARY_COLUMNS = csvColumns<SummaryLine>([
   ["Section", (line) => line.section],
   ["Item", (line) => csvText(line.item)],
   ["From", (line) => line.from],
   ["To", (line) => line.to],
   ["Count", (line) => line.count ?? ""],
   ["Amount (KES)", (line) => (line.cents === undefined ? "" : formatPlainAmount(line.cents))],
-];
+]);
 
 const STATUS_NAMES: Record<BillStatus, string> = {
   open: "Open",
@@ -52,7 +50,7 @@ export function summaryLines(report: Omit<Report, "overdue">): SummaryLine[] {
   const collected = (
     section: string,
     item: string,
-    row: Pick<Collected, "collectedCents" | "receiptCount">,
+    row: Pick<Report["totals"], "collectedCents" | "receiptCount">,
     span = range,
   ): SummaryLine => ({ section, item, count: row.receiptCount, cents: row.collectedCents, ...span });
 

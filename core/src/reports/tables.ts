@@ -5,7 +5,7 @@ import { formatPlainAmount } from "../money";
 import type { PaymentChannel } from "../payments/states";
 import { formatPhone } from "../phone";
 import { type AgeingBand, ageingBand } from "./ageing";
-import { type CsvColumns, csvText } from "./csv";
+import { csvColumns, csvText } from "./csv";
 
 export const CHANNEL_NAMES: Record<PaymentChannel, string> = { prompt: "Prompt", paybill: "Paybill" };
 
@@ -47,16 +47,16 @@ export interface AdjustmentLine extends BillLine {
   reason: string | null;
 }
 
-const BILL_COLUMNS: CsvColumns<BillLine> = [
+const BILL_COLUMNS = csvColumns<BillLine>([
   ["Bill", (line) => line.billNumber],
   ["Payer", (line) => csvText(line.payerName)],
   ["Reference", (line) => csvText(line.reference)],
   ["Stream", (line) => csvText(line.streamName)],
   ["Zone", (line) => csvText(line.zoneName)],
   ["Collector", (line) => csvText(line.collectorName)],
-];
+]);
 
-export const RECEIPT_COLUMNS: CsvColumns<ReceiptLine> = [
+export const RECEIPT_COLUMNS = csvColumns<ReceiptLine>([
   ["Receipt", (line) => line.number],
   ["Issued", (line) => nairobiDateTime(line.issuedAt)],
   ...BILL_COLUMNS,
@@ -64,9 +64,9 @@ export const RECEIPT_COLUMNS: CsvColumns<ReceiptLine> = [
   ["Channel", (line) => CHANNEL_NAMES[line.channel]],
   ["M-Pesa code", (line) => csvText(line.transactionCode)],
   ["Amount (KES)", (line) => formatPlainAmount(line.amountCents)],
-];
+]);
 
-export const OVERDUE_COLUMNS: CsvColumns<OverdueLine> = [
+export const OVERDUE_COLUMNS = csvColumns<OverdueLine>([
   ...BILL_COLUMNS,
   ["Phone", (line) => formatPhone(line.payerPhone)],
   ["Due", (line) => line.dueDate],
@@ -76,13 +76,13 @@ export const OVERDUE_COLUMNS: CsvColumns<OverdueLine> = [
   ["Penalties (KES)", (line) => formatPlainAmount(line.penaltyCents)],
   ["Paid (KES)", (line) => formatPlainAmount(line.paidCents)],
   ["Balance (KES)", (line) => formatPlainAmount(line.balanceCents)],
-];
+]);
 
-export const ADJUSTMENT_COLUMNS: CsvColumns<AdjustmentLine> = [
+export const ADJUSTMENT_COLUMNS = csvColumns<AdjustmentLine>([
   ["Type", (line) => (line.kind === "waiver" ? "Waiver" : "Cancellation")],
   ["When", (line) => nairobiDateTime(line.at)],
   ["By", (line) => csvText(line.officialName)],
   ...BILL_COLUMNS,
   ["Amount (KES)", (line) => formatPlainAmount(line.amountCents)],
   ["Reason", (line) => csvText(line.reason)],
-];
+]);

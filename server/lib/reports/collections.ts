@@ -38,9 +38,11 @@ export function receiptsOn(day: Day, scope: Scope): SQL | undefined {
 /** Which grain to read for which splits. Each pair is one pass over that grain's rows. */
 function passesFor(scope: Scope): [Grain, readonly Split[]][] {
   if (!isWholeCounty(scope)) return [["detail", SPLITS]];
-  const byStream: [Grain, Split[]] = ["stream", ["day", "channel", "streamId"]];
-  if (scope.channel) return [byStream, ["detail", ["zoneId", "collectorId"]]];
-  return [byStream, ["zone", ["zoneId"]], ["collector", ["collectorId"]]];
+  return [
+    ["stream", ["day", "channel", "streamId"]],
+    ["zone", ["zoneId"]],
+    ["collector", ["collectorId"]],
+  ];
 }
 
 async function readPass(db: Db, scope: Scope, grain: Grain, splits: readonly Split[]) {

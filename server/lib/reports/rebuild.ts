@@ -32,6 +32,7 @@ export async function rebuildReportTotals(db: Db): Promise<void> {
     // Bills first, as everything that moves money locks its bill first.
     await db.execute(sql`lock table ${bills}, ${payments}, ${penalties}, ${receipts} in exclusive mode`);
     await db.execute(sql`set local jit = off`);
+    await db.execute(sql`set local work_mem = '64MB'`);
     // Not TRUNCATE, after which a report already under way would find the tables empty.
     for (const table of TOTALS_TABLES) await db.delete(table);
     await db.execute(sql`

@@ -1,13 +1,15 @@
 import {
   type Actor,
+  addDays,
   type Day,
   type DayRange,
   nairobiDay,
   reportedCollector,
   type ReportFilters,
   reportRanges,
+  startOfMonth,
 } from "@county-revenue/core";
-import { and, between, type Column, eq, type SQL, sql } from "drizzle-orm";
+import { and, between, type Column, eq, or, type SQL, sql } from "drizzle-orm";
 import type { Db } from "@/lib/db/database";
 import type { Grain } from "@/lib/db/schema";
 import { inSnapshot } from "@/lib/db/transact";
@@ -53,17 +55,29 @@ export function matchesFilters(table: Dimensions, scope: Scope): SQL | undefined
   );
 }
 
-/** The rows of a totals table that make up the scope: those of the `coarse` grain, unless a filter needs detail. */
-export function totalsIn(
-  table: Dimensions & { grain: Column; day: Column },
-  scope: Scope,
-  coarse: Grain,
-): SQL | undefined {
-  return and(
-    eq(table.grain, isWholeCounty(scope) ? coarse : "detail"),
-    between(table.day, scope.range.from, scope.range.to),
-    matchesFilters(table, scope),
+type TotalsTable = Dimensions & { grain: Column; day: Column };
+
+function rowsOf(table: TotalsTable, grain: Grain, from: Day, to: Day): SQL | undefined {
+  return and(eq(table.grain, grain), between(table.day, from, to));
+}
+
+/** The range's whole months, and the days on either side of them. */
+function collectorRows(table: TotalsTable, { from, to }: DayRange): SQL | undefined {
+  const firstWhole = startOfMonth(addDays(from, -1), 1);
+  const afterWhole = startOfMonth(addDays(to, 1));
+  if (firstWhole >= afterWhole) return rowsOf(table, "collector", from, to);
+  return or(
+    rowsOf(table, "collector", from, addDays(firstWhole, -1)),
+    rowsOf(table, "collector_month", firstWhole, addDays(afterWhole, -1)),
+    rowsOf(table, "collector", afterWhole, to),
   );
+}
+
+/** The rows of a totals table that make up the scope: those of the `coarse` grain, unless a filter needs detail. */
+export function totalsIn(table: TotalsTable, scope: Scope, coarse: Grain): SQL | undefined {
+  const { from, to } = scope.range;
+  if (!isWholeCounty(scope)) return and(rowsOf(table, "detail", from, to), matchesFilters(table, scope));
+  return coarse === "collector" ? collectorRows(table, scope.range) : rowsOf(table, coarse, from, to);
 }
 
 /** A sum that is zero over no rows, and arrives as a number. */

@@ -16,7 +16,8 @@ export const sum = (values: number[]) => values.reduce((total, value) => total +
 
 function groupBy<Row>(rows: Row[], keyOf: (row: Row) => unknown) {
   const groups = new Map<unknown, Row[]>();
-  for (const row of rows) groups.get(keyOf(row))?.push(row) ?? groups.set(keyOf(row), [row]);
+  for (const row of rows) groups.set(keyOf(row), []);
+  for (const row of rows) groups.get(keyOf(row))!.push(row);
   return (key: unknown) => groups.get(key) ?? [];
 }
 

@@ -8,8 +8,9 @@ import { cents } from "./columns";
 /**
  * What a row keeps apart besides its day. `detail` keeps stream, zone and collector, and so serves any filter.
  * The others keep one or none of them, and stay the same size however many payments a day brings.
+ * Collectors are many, so they also have a row for each month, dated its first day.
  */
-const GRAINS = ["detail", "stream", "zone", "collector", "county"] as const;
+const GRAINS = ["detail", "stream", "zone", "collector", "collector_month", "county"] as const;
 export type Grain = (typeof GRAINS)[number];
 
 const dimensions = () => ({
@@ -28,7 +29,7 @@ export const collectionTotals = pgTable(
   "collection_totals",
   {
     ...dimensions(),
-    channel: text({ enum: PAYMENT_CHANNELS }),
+    channel: text({ enum: PAYMENT_CHANNELS }).notNull(),
     receiptCount: integer().notNull(),
     collectedCents: cents().notNull(),
   },

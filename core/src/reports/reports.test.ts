@@ -1,0 +1,89 @@
+import fc from "fast-check";
+import { describe, expect, it } from "vitest";
+import { REPORT_PERIODS } from "../api/reports";
+import { addDays } from "../calendar";
+import { ageingBand, daysOverdue } from "./ageing";
+import { csvText, exportFileName } from "./csv";
+import { reportRanges, resolveReportRange } from "./ranges";
+
+const TODAY = "2026-11-18";
+
+describe("a period so far", () => {
+  it.each([
+    ["today", "2027-01-01", "2027-01-01", "2026-12-31", "2026-12-31"],
+    ["week", "2026-11-22", "2026-11-16", "2026-11-09", "2026-11-15"],
+    ["week", "2026-11-23", "2026-11-23", "2026-11-16", "2026-11-16"],
+    ["month", "2026-11-18", "2026-11-01", "2026-10-01", "2026-10-18"],
+    ["month", "2026-11-30", "2026-11-01", "2026-10-01", "2026-10-31"],
+    ["month", "2027-03-30", "2027-03-01", "2027-02-01", "2027-02-28"],
+    ["quarter", "2027-02-10", "2027-01-01", "2026-10-01", "2026-11-10"],
+    ["year", "2027-06-30", "2026-07-01", "2025-07-01", "2026-06-30"],
+    ["year", "2027-07-01", "2027-07-01", "2026-07-01", "2026-07-01"],
+    ["year", "2028-02-29", "2027-07-01", "2026-07-01", "2027-02-28"],
+  ] as const)("%s on %s starts on %s, and is compared with %s to %s", (period, today, start, from, to) => {
+    expect(reportRanges({ period }, today)).toEqual({
+      range: { from: start, to: today },
+      previousRange: { from, to },
+    });
+  });
+
+  it("is this month by default", () => {
+    expect(reportRanges({}, TODAY)).toEqual(reportRanges({ period: "month" }, TODAY));
+  });
+});
+
+describe("a range of dates", () => {
+  it("is compared with as many days just before it", () => {
+    const { previousRange } = reportRanges({ from: "2026-11-01", to: "2026-11-10" }, TODAY);
+    expect(previousRange).toEqual({ from: "2026-10-22", to: "2026-10-31" });
+  });
+
+  it("never overlaps the range that it is compared with", () => {
+    const anyRange = [fc.constantFrom(...REPORT_PERIODS), fc.nat(1500), fc.option(fc.nat(400))] as const;
+    const property = fc.property(...anyRange, (period, offset, length) => {
+      const to = addDays(TODAY, offset);
+      const from = length === null ? undefined : addDays(to, -length);
+      const { range, previousRange } = reportRanges({ period, from, to }, TODAY);
+      return previousRange.from <= previousRange.to && previousRange.to < range.from;
+    });
+    fc.assert(property, { seed: 1, numRuns: 1000 });
+  });
+
+  it("may cover ten years, and not a day more", () => {
+    expect(resolveReportRange({ from: "2016-11-19" }, TODAY).to).toBe(TODAY);
+    expect(() => resolveReportRange({ from: "2016-11-18" }, TODAY)).toThrow("at most 10 years");
+  });
+
+  it("cannot start after today when it has no end", () => {
+    expect(() => resolveReportRange({ from: "2026-11-19" }, TODAY)).toThrow("is after today, 18 Nov 2026");
+  });
+});
+
+it("ages a bill from its last day of grace", () => {
+  const bill = { dueDate: "2026-11-10", graceDays: 7 };
+  expect(["2026-11-01", "2026-11-17", TODAY].map((day) => daysOverdue(bill, day))).toEqual([0, 0, 1]);
+  expect([1, 30, 31, 60, 61, 90, 91].map(ageingBand).join()).toBe(
+    "1-30,1-30,31-60,31-60,61-90,61-90,over-90",
+  );
+});
+
+it.each([
+  ["Wanjikũ Ng’ang’a", "Wanjikũ Ng’ang’a"],
+  ["KDA-123A", "KDA-123A"],
+  ["=1+1", "'=1+1"],
+  [" +254", "' +254"],
+  ["＝1+1", "'＝1+1"],
+  ['=HYPERLINK("a","b")', `"'=HYPERLINK(""a"",""b"")"`],
+  ["a;=1+1", '"a;=1+1"'],
+  ["a\n=1+1", '"a\n=1+1"'],
+])("writes the text %j as the cell %j", (text, cell) => {
+  expect(csvText(text)).toBe(cell);
+});
+
+it("names an export after its table, dates and filters, in characters that any system takes", () => {
+  const range = { from: "2026-11-01", to: "2026-11-10" };
+  expect(exportFileName("receipts", range, TODAY, ['Ng’ang’a "A"/../Mũthũrwa', "=="])).toBe(
+    "receipts_2026-11-01_to_2026-11-10_nganga-a-muthurwa.csv",
+  );
+  expect(exportFileName("overdue", range, TODAY)).toBe("overdue_2026-11-18.csv");
+});

@@ -1,0 +1,165 @@
+// Random histories, played through the real routes against the simulated M-Pesa.
+import { DAY_MS, HOUR_MS, isRefusal, nairobiDay, startOfDay } from "@county-revenue/core";
+import fc from "fast-check";
+import { PAYER_ANSWERS } from "@/lib/simulator/network";
+import { startCounty } from "../county";
+import { addPayer, addStream } from "../records";
+
+export async function startStage() {
+  const county = await startCounty();
+  const zones = [county.zone, await county.addZone("Kibera")];
+  const staff = [
+    county.collector,
+    await county.addStaff("collector", "Roamer", [zones[0].id, zones[1].id]),
+    county.official,
+  ];
+  const streams = [
+    await addStream(county, { name: "Parking", unitRateCents: 15_550, defaultDueDays: 0 }),
+    await addStream(county, { name: "Permit", unitRateCents: 250_000, defaultDueDays: 30 }),
+  ];
+  await county.official.api.createPenaltyRule({
+    streamId: streams[1].id,
+    kind: "percent",
+    value: 750,
+    graceDays: 3,
+  });
+  const payers = [];
+  for (const n of [0, 1, 2, 3]) {
+    payers.push(
+      await addPayer(county, { name: `Payer ${n}`, phone: `071200000${n}`, zoneId: zones[n % 2].id }),
+    );
+  }
+  const [billIds, penaltyIds]: string[][] = [[], []];
+  return {
+    county,
+    zones,
+    staff,
+    streams,
+    payers,
+    billIds,
+    penaltyIds,
+    days: [nairobiDay(county.clock.now())],
+  };
+}
+
+type Stage = Awaited<ReturnType<typeof startStage>>;
+/** Takes dice, each a whole number, and picks what to act on from them. */
+type Move = (stage: Stage, dice: number[]) => Promise<unknown>;
+
+const pick = <Item>(items: readonly Item[], die: number) => items[die % items.length];
+
+async function bill({ staff, payers, streams, billIds }: Stage, [a, b, c, d]: number[]) {
+  const fields = {
+    payerId: pick(payers, b).id,
+    streamId: pick(streams, c).id,
+    quantity: 1 + (d % 3),
+    reference: `R${d}`,
+  };
+  billIds.push((await pick(staff, a).api.createBill(fields)).id);
+}
+
+const anyBill = ({ county, billIds }: Stage, die: number) =>
+  county.official.api.getBill({ billId: pick(billIds, die) });
+
+async function prompt(stage: Stage, [a, b, c, d]: number[]) {
+  const { county } = stage;
+  const { id: billId, payerPhone: phone, balanceCents } = await anyBill(stage, a);
+  const { api } = pick(stage.staff, b);
+  const amountCents = Math.max(1, Math.ceil(balanceCents / (c % 2 ? 100 : 300))) * 100;
+  await api.createPayment({ billId, phone, amountCents, confirmUnknown: true });
+  await county.services.background.idle();
+  const answer = pick([...PAYER_ANSWERS, "pay", "pay", "ignore"] as const, d);
+  if (answer === "ignore") return;
+  const fate = pick(["send", "send", "send", "hold", "lose"] as const, c >> 1);
+  await county.mpesa.answer(county.mpesa.prompts(phone)[0].requestId, answer, {
+    callback: fate,
+    notice: fate,
+  });
+}
+
+async function skip({ county, days }: Stage, milliseconds: number) {
+  await county.skip(milliseconds);
+  days.push(nairobiDay(county.clock.now()));
+}
+
+const MOVES: Record<string, [weight: number, Move]> = {
+  bill: [8, bill],
+  prompt: [12, prompt],
+  paybill: [
+    4,
+    async (stage, [a, b, c]) => {
+      const account = b % 3 ? (await anyBill(stage, a)).payCode : "NO SUCH BILL";
+      await stage.county.mpesa.payByPaybill({
+        phone: "254700000000",
+        account,
+        amountCents: 5000 * (1 + (c % 9)),
+      });
+    },
+  ],
+  lateMessages: [1, ({ county }) => county.mpesa.deliverHeld()],
+  resolve: [
+    2,
+    async ({ county, billIds }, [a, b]) => {
+      const item = pick((await county.official.api.listReviewItems({})).items, a);
+      const billId = item?.kind === "unmatched" && b % 2 ? pick(billIds, b >> 1) : undefined;
+      if (item)
+        await county.official.api.resolveReviewItem({ itemId: item.id, billId, reason: "Looked into" });
+    },
+  ],
+  penalty: [
+    4,
+    async ({ staff, billIds, penaltyIds }, [a, b, c]) => {
+      const fields = { billId: pick(billIds, b), amountCents: 1 + c, reason: "No permit shown" };
+      penaltyIds.push((await pick(staff, a).api.createPenalty({ ...fields, kind: "non_compliance" })).id);
+    },
+  ],
+  waive: [
+    2,
+    async ({ county, penaltyIds }, [a]) =>
+      penaltyIds.length > 0 && county.official.api.waivePenalty({ penaltyId: pick(penaltyIds, a) }),
+  ],
+  cancel: [2, ({ county, billIds }, [a]) => county.official.api.cancelBill({ billId: pick(billIds, a) })],
+  rename: [
+    1,
+    ({ county, streams }, [a, b]) =>
+      county.official.api.updateStream({ streamId: pick(streams, a).id, name: `Stream ${b}` }),
+  ],
+  movePayer: [
+    1,
+    ({ county, payers, zones }, [a, b]) =>
+      county.official.api.updatePayer({ payerId: pick(payers, a).id, zoneId: pick(zones, b).id }),
+  ],
+  moveCollector: [
+    1,
+    ({ county, zones }, [a]) =>
+      county.official.api.updateUser({ userId: county.collector.id, zoneIds: [pick(zones, a).id] }),
+  ],
+  hours: [3, (stage, [a]) => skip(stage, (1 + (a % 5)) * HOUR_MS)],
+  weeks: [2, (stage, [a]) => skip(stage, (1 + (a % 45)) * DAY_MS)],
+  /** To the last millisecond of the day, or the first of the next. */
+  midnight: [
+    3,
+    (stage, [a]) => {
+      const now = stage.county.clock.now();
+      return skip(stage, startOfDay(nairobiDay(now)).getTime() + DAY_MS - (a % 2) - now.getTime());
+    },
+  ],
+};
+
+const anyMove = fc.record({
+  name: fc.constantFrom(
+    ...Object.entries(MOVES).flatMap(([name, [weight]]) => Array<string>(weight).fill(name)),
+  ),
+  dice: fc.array(fc.nat(9999), { minLength: 4, maxLength: 4 }),
+});
+
+export async function playHistory(stage: Stage, seed: number, length: number) {
+  await bill(stage, [2, seed, seed, seed]);
+  for (const { name, dice } of fc.sample(anyMove, { seed, numRuns: length, unbiased: true })) {
+    // A refusal is part of a history; any other failure is a fault.
+    await MOVES[name][1](stage, dice).catch((error) => {
+      if (!isRefusal(error)) throw error;
+    });
+  }
+  await stage.county.services.background.idle();
+}
