@@ -90,6 +90,42 @@ test("9. Phone validation", async ({ page, demo, market }) => {
   expect((await market.readBill()).payments).toMatchObject([{ phone: "254712345678" }]);
 });
 
+test("a double tap sends one prompt, and does not press the button that takes its place", async ({
+  page,
+  market,
+}) => {
+  await openBill(page);
+  await button(page, "Collect Payment").click();
+  await button(page, "Send prompt").dblclick();
+  await expect(shown(page, "Prompt sent to 0712 345 678")).toBeVisible();
+  expect((await market.readBill()).payments).toHaveLength(1);
+});
+
+test("Paybill money turns a declined prompt's screen into the receipt, which prints", async ({
+  page,
+  demo,
+  market,
+}) => {
+  await sendPrompt(page);
+  await payerChooses(demo, "wrong_pin");
+  await expectHeading(page, "Not paid");
+  await demo.sandbox("paybill", { account: market.bill.payCode, amountCents: 15_000 });
+  await expect(shown(page, "M-Pesa Paybill")).toBeVisible();
+
+  // Headless Chromium has no print dialog, so the frame's own `print` reports what it would print.
+  await page.evaluate(() => {
+    const report = ({ target: { contentWindow: frame } }) => {
+      if (frame) frame.print = () => (globalThis.printed = frame.document.body.innerHTML);
+    };
+    document.addEventListener("load", report, true);
+  });
+  await button(page, "Share").click();
+  await button(page, /Print or save as PDF/).click();
+  await expect
+    .poll(() => page.evaluate(() => globalThis.printed ?? ""))
+    .toMatch(/DEMO RECEIPT.*KES 150\.00.*RC-.*<svg/s);
+});
+
 test("a late payment turns the timed-out screen into the receipt", async ({ page, demo }) => {
   await sendPrompt(page);
   await payerChooses(demo, "ignore");

@@ -5,7 +5,7 @@ import { AccessibilityInfo } from "react-native";
 
 import { vibrate } from "@/lib/device/haptics";
 import { COLLECTOR_EMAIL, OFFICIAL_EMAIL } from "@/lib/standIn";
-import { callsTo, collecting, heading, openCollect, sendAndWait, skip } from "./payments";
+import { callsTo, collecting, heading, nextCustomer, openCollect, sendAndWait, skip } from "./payments";
 import { expectText, open, switchUser } from "./records";
 import { press, renderApp, setAirplaneMode, type } from "./renderApp";
 
@@ -134,6 +134,17 @@ describe("results", () => {
     expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith("Stall 14 paid KES 150.00.");
   });
 
+  it("offers no Retry or Paybill on an old decline once the bill is paid", async () => {
+    const { standIn, api, bill } = await collecting("cancelled", "success");
+    for (const _try of [1, 2])
+      await api.createPayment({ billId: bill.id, phone: "0712345678", amountCents: 15_000 });
+    await press("Cancel");
+    await open("CollectPayment", { billId: bill.id, paymentId: standIn.pushes[0].id });
+    await screen.findByText("Nothing: the bill has since been paid.");
+    expect(screen.queryByRole("button", { name: "Retry" })).toBeNull();
+    expect(screen.queryByText(bill.payCode)).toBeNull();
+  });
+
   it("turns a timed-out screen into the receipt, with no call but the poll", async () => {
     const { standIn, bill } = await collecting("never");
     await sendAndWait();
@@ -216,7 +227,7 @@ describe("after Next customer", () => {
   it("lists the prompt on Home, and announces its result with a way to the receipt", async () => {
     const { standIn } = await collecting("never");
     await sendAndWait();
-    await press("Next customer");
+    await nextCustomer();
     await screen.findByRole("button", { name: "Waiting" });
 
     await open("SearchPayer");
@@ -232,10 +243,10 @@ describe("after Next customer", () => {
   it("keeps an unseen decline on Home until it is opened", async () => {
     const { standIn } = await collecting("never");
     await sendAndWait();
-    await press("Next customer");
+    await nextCustomer();
     await act(async () => standIn.completePrompt("insufficient funds"));
     await press("Not paid");
-    await press("Next customer");
+    await nextCustomer();
     await waitFor(() => expect(screen.queryByText("Your prompts")).toBeNull());
   });
 

@@ -11,10 +11,16 @@ import type { Phase, Prompt } from "@/lib/prompts/prompt";
 import { space } from "@/lib/theme";
 import { useStyles } from "./style";
 
-type Props = { prompt: Prompt; phase: Exclude<Phase, "waiting" | "paid">; children?: ReactNode };
+type Props = {
+  prompt: Prompt;
+  phase: Exclude<Phase, "waiting" | "paid">;
+  /** The bill has since been paid or cancelled. */
+  closed?: "paid" | "cancelled";
+  children?: ReactNode;
+};
 
 /** A prompt that has not brought the money: what is known, and what to do next. */
-export function Outcome({ prompt, phase, children }: Props): ReactNode {
+export function Outcome({ prompt, phase, closed, children }: Props): ReactNode {
   const styles = useStyles();
   const { t } = useTranslation();
   const { request, payment } = prompt;
@@ -40,7 +46,9 @@ export function Outcome({ prompt, phase, children }: Props): ReactNode {
         <Text variant="label" tone="neutral">
           {t("collect.nextStep")}
         </Text>
-        <Text variant="strong">{next}</Text>
+        <Text variant="strong">
+          {closed && phase === "declined" ? t(`collect.nothingOwed.advice.${closed}`) : next}
+        </Text>
       </Card>
     </>
   );

@@ -5,68 +5,78 @@ import { Button, LoadingState, Notice, Screen } from "@/components/Shared";
 import type { CollectPaymentController } from "@/lib/hooks/useCollectPaymentController";
 import { phaseOf, type Phase, type Prompt } from "@/lib/prompts/prompt";
 import { Outcome, PaybillCard } from "./Outcome";
+import { useStyles } from "./style";
 import { Waiting } from "./Waiting";
 
-type Action = "next" | "edit" | "retry" | "verify";
+type Action = "next" | "edit" | "retry" | "again" | "verify";
+type Actions = { main?: Action; beside?: Action; link?: Action };
 
-/** The last action of each row is the main one. */
-const FOOTERS: Record<Phase, Action[]> = {
-  waiting: ["next"],
-  unknown: ["next"],
-  unsent: ["edit", "retry"],
-  declined: ["edit", "retry"],
-  timedOut: ["next", "verify"],
-  held: ["verify", "next"],
-  paid: [],
-};
+function actionsFor(phase: Phase, { payment }: Prompt, owing: boolean): Actions {
+  switch (phase) {
+    case "waiting":
+      return { beside: "next" };
+    case "unknown":
+      return { beside: "next", main: payment ? undefined : "retry" };
+    case "unsent":
+      return { beside: "edit", main: "retry" };
+    case "declined":
+      return owing ? { beside: "edit", main: "retry", link: "next" } : { beside: "next" };
+    case "timedOut":
+      return { beside: "next", main: "verify", link: owing ? "again" : undefined };
+    case "held":
+      return { beside: "verify", main: "next" };
+    case "paid":
+      return {};
+  }
+}
 
-export function PromptView({
-  prompt,
-  collect,
-}: {
-  prompt: Prompt;
-  collect: CollectPaymentController;
-}): ReactNode {
+type Props = { prompt: Prompt; collect: CollectPaymentController };
+
+export function PromptView({ prompt, collect }: Props): ReactNode {
+  const styles = useStyles();
   const { t } = useTranslation();
   const { online, sending } = collect;
+  const bill = collect.billQuery.data;
   const phase = phaseOf(prompt);
-  const payCode = collect.billQuery.data?.payCode;
+  const closed = bill?.status === "paid" || bill?.status === "cancelled" ? bill.status : undefined;
+  const { main, beside, link } = actionsFor(phase, prompt, !closed);
+
   const needsServer = { disabled: !online, disabledHint: t("common.onlineRequired") };
+  const resend = { onPress: collect.retry, loading: sending, ...needsServer };
   const buttons = {
-    next: { label: t("prompts.nextCustomer"), onPress: collect.nextCustomer },
+    next: { label: t("prompts.nextCustomer"), onPress: collect.nextCustomer, disabled: collect.justTapped },
     edit: { label: t("collect.change"), onPress: collect.edit, disabled: sending },
-    retry: { label: t("common.retry"), onPress: collect.retry, loading: sending, ...needsServer },
+    retry: { label: t("common.retry"), ...resend },
+    again: { label: t("collect.timedOut.again"), ...resend },
     verify: { label: t("verify.action"), onPress: collect.verify, ...needsServer },
   };
-  const actions: Action[] = phase === "unknown" && !prompt.payment ? ["next", "retry"] : FOOTERS[phase];
+  const footer = beside && (
+    <>
+      <Button grow={1} variant="secondary" {...buttons[beside]} />
+      {main && <Button grow={6} {...buttons[main]} />}
+    </>
+  );
 
   return (
     <Screen
       title={t("collect.title")}
       subtitle={prompt.payerName}
-      footer={actions.map((action, index) => (
-        <Button key={action} grow={1} variant={index > 0 ? "primary" : "secondary"} {...buttons[action]} />
-      ))}
+      contentStyle={styles.stage}
+      footer={footer}
     >
       {phase === "paid" ? (
         <LoadingState />
       ) : phase === "waiting" ? (
         <Waiting prompt={prompt} />
       ) : (
-        <Outcome prompt={prompt} phase={phase}>
+        <Outcome prompt={prompt} phase={phase} closed={closed}>
           <Notice tone="bad" message={collect.error} />
         </Outcome>
       )}
-      {payCode && phase === "declined" && (
-        <PaybillCard title={t("collect.paybill.title")} payCode={payCode} />
+      {bill && !closed && (phase === "declined" || phase === "timedOut") && (
+        <PaybillCard title={t(`collect.paybill.${phase}`)} payCode={bill.payCode} />
       )}
-      {payCode && phase === "timedOut" && (
-        <PaybillCard title={t("collect.paybill.titleIfUnpaid")} payCode={payCode} />
-      )}
-      {phase === "timedOut" && (
-        <Button variant="link" {...buttons.retry} label={t("collect.timedOut.again")} />
-      )}
-      {phase === "declined" && <Button variant="link" {...buttons.next} />}
+      {link && <Button variant="link" {...buttons[link]} />}
     </Screen>
   );
 }

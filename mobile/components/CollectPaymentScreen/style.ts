@@ -4,6 +4,7 @@ export const RING_SIZE = 204;
 export const RING_STROKE = 20;
 
 export const useStyles = makeStyles((colors) => ({
+  stage: { justifyContent: "center" },
   summary: { paddingVertical: space.xs },
   centered: { alignItems: "center" },
   ring: { width: RING_SIZE, height: RING_SIZE, alignItems: "center", justifyContent: "center" },

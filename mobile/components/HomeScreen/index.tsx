@@ -1,6 +1,8 @@
 import { groupThousands } from "@county-revenue/core";
-import type { ReactNode } from "react";
+import { useIsFocused } from "@react-navigation/native";
+import { useEffect, useRef, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import type { ScrollView } from "react-native";
 
 import { NoStreams } from "@/components/Records/NoStreams";
 import { PromptRow } from "@/components/Payments/PromptRow";
@@ -29,6 +31,14 @@ export function HomeScreen(): ReactNode {
   const { data: figures, error } = home.figures;
   const reviewItems = figures?.reviewItems ?? 0;
 
+  // A collector who comes back from sending a prompt must see it listed.
+  const scroll = useRef<ScrollView>(null);
+  const focused = useIsFocused();
+  const hasPrompts = prompts.length > 0;
+  useEffect(() => {
+    if (focused && hasPrompts) scroll.current?.scrollTo({ y: 0, animated: false });
+  }, [focused, hasPrompts]);
+
   const quickPay = (
     <Button
       grow={1}
@@ -46,6 +56,7 @@ export function HomeScreen(): ReactNode {
       title={t("common.tabs.Home")}
       circle
       actions={<ThemeButton />}
+      scrollRef={scroll}
       onRefresh={home.refresh}
       footer={quickPay}
     >
@@ -66,7 +77,7 @@ export function HomeScreen(): ReactNode {
           action={{ label: t("common.retry"), onPress: home.refresh }}
         />
       )}
-      {prompts.length > 0 && (
+      {hasPrompts && (
         <RowGroup title={t("home.prompts")}>
           {prompts.map((prompt) => (
             <PromptRow key={prompt.request.id} prompt={prompt} />

@@ -35,7 +35,7 @@ export function Verdict({ tone, icon, title, figure, message }: Props): ReactNod
 }
 
 const useStyles = makeStyles(() => ({
-  verdict: { alignItems: "center", gap: space.xs, paddingVertical: space.xs },
+  verdict: { alignItems: "center", gap: space.xs, paddingTop: space.sm, paddingBottom: space.xs },
   halo: { padding: 10, borderRadius: radius.pill, marginBottom: space.xs },
   mark: { width: 56, height: 56, alignItems: "center", justifyContent: "center", borderRadius: radius.pill },
   message: { maxWidth: 340, fontWeight: "400" },

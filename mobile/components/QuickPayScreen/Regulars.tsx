@@ -1,9 +1,12 @@
 import { formatPhone, type Regular } from "@county-revenue/core";
-import type { ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Icon, ListRow, RowGroup, StatusPill } from "@/components/Shared";
+import { Button, Icon, ListRow, RowGroup, StatusPill } from "@/components/Shared";
 import type { QuickPayController } from "@/lib/hooks/useQuickPayController";
+
+/** A whole market's rows would make a cheap phone slow to open the screen. */
+const FIRST_ROWS = 20;
 
 type Props = { title?: string; regulars: Regular[]; quickPay: QuickPayController };
 
@@ -11,10 +14,12 @@ type Props = { title?: string; regulars: Regular[]; quickPay: QuickPayController
 export function Regulars({ title, regulars, quickPay }: Props): ReactNode {
   const { t } = useTranslation();
   const { zones, online } = quickPay;
+  const [all, setAll] = useState(false);
+  const shown = all ? regulars : regulars.slice(0, FIRST_ROWS);
   if (regulars.length === 0) return null;
   return (
     <RowGroup title={title}>
-      {regulars.map((regular) => {
+      {shown.map((regular) => {
         const zone = zones.length > 1 && zones.find(({ id }) => id === regular.zoneId)?.name;
         return (
           <ListRow
@@ -34,6 +39,9 @@ export function Regulars({ title, regulars, quickPay }: Props): ReactNode {
           />
         );
       })}
+      {shown.length < regulars.length && (
+        <Button variant="link" label={t("home.seeAll")} onPress={() => setAll(true)} />
+      )}
     </RowGroup>
   );
 }

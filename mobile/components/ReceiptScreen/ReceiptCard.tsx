@@ -6,7 +6,7 @@ import Svg, { Path } from "react-native-svg";
 
 import { Column, DetailRow, IconButton, Row, RowGroup, StatusPill, Text } from "@/components/Shared";
 import type { ReceiptController } from "@/lib/hooks/useReceiptController";
-import { receiptLines } from "@/lib/receipts/documents";
+import { receiptLines, type ReceiptLine } from "@/lib/receipts/documents";
 import { qrShape } from "@/lib/receipts/qr";
 import { space, useTheme } from "@/lib/theme";
 import { QR_SIZE, useStyles } from "./style";
@@ -39,6 +39,28 @@ export function ReceiptCard({
   const code = receipt.transactionCode;
   const sms = receipt.smsStatus ?? "none";
   const owing = receipt.balanceAfterCents > 0;
+  const lines = receiptLines(receipt).filter(({ name }) => !SHOWN_ABOVE.includes(name));
+  // The SMS's state matters at the stall, so it goes above the lines kept for the record.
+  const smsAt = lines.findIndex(({ name }) => name === "bill");
+
+  function renderLine({ name, label, value }: ReceiptLine): ReactNode {
+    const warn = (name === "code" && !code) || (name === "balance" && owing) || name === "overpaid";
+    return (
+      <DetailRow key={name} label={label} value={value} tone={warn ? "warning" : undefined}>
+        {name === "code" && code && (
+          <View style={styles.copy}>
+            <IconButton
+              plain
+              icon="copy-outline"
+              tone="accent"
+              label={t("receipts.copyCode")}
+              onPress={() => controller.copyCode(code)}
+            />
+          </View>
+        )}
+      </DetailRow>
+    );
+  }
 
   return (
     <RowGroup>
@@ -55,29 +77,11 @@ export function ReceiptCard({
           {controller.demo && <StatusPill tone="warning" label={t("receipts.demoMark")} />}
         </Column>
       </Row>
-      {receiptLines(receipt)
-        .filter(({ name }) => !SHOWN_ABOVE.includes(name))
-        .map(({ name, label, value }) => {
-          const warn = (name === "code" && !code) || (name === "balance" && owing) || name === "overpaid";
-          return (
-            <DetailRow key={name} label={label} value={value} tone={warn ? "warning" : undefined}>
-              {name === "code" && code && (
-                <View style={styles.copy}>
-                  <IconButton
-                    plain
-                    icon="copy-outline"
-                    tone="accent"
-                    label={t("receipts.copyCode")}
-                    onPress={() => controller.copyCode(code)}
-                  />
-                </View>
-              )}
-            </DetailRow>
-          );
-        })}
+      {lines.slice(0, smsAt).map(renderLine)}
       <DetailRow label={t("receipts.sms.label", { phone: formatPhone(receipt.phone) })}>
         <StatusPill tone={SMS_TONES[sms]} label={t(`receipts.sms.${sms}`)} />
       </DetailRow>
+      {lines.slice(smsAt).map(renderLine)}
     </RowGroup>
   );
 }

@@ -1,10 +1,20 @@
 import { formatDateTime, formatKes, groupThousands, type StatementResult } from "@county-revenue/core";
 import { useNavigation } from "@react-navigation/native";
-import type { ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Verdict } from "@/components/Payments/Verdict";
-import { Button, Card, DetailRow, RankedRow, RowGroup, Text, Tile, TileGrid } from "@/components/Shared";
+import {
+  Button,
+  Card,
+  DetailRow,
+  Notice,
+  RankedRow,
+  RowGroup,
+  Text,
+  Tile,
+  TileGrid,
+} from "@/components/Shared";
 
 const COUNT_TONES = {
   matched: "good",
@@ -23,12 +33,14 @@ const FINDING_TONES = {
 export function Reconciliation({ result }: { result: StatementResult }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const [reviewed, setReviewed] = useState(false);
   const { differenceCents, findings, findingCount, from, to } = result;
   const largest = Math.max(...findings.map(({ amountCents }) => Math.abs(amountCents)));
   const needsReview = findings.some(({ kind }) => kind !== "recovered") || result.unmatched > 0;
 
   return (
     <>
+      {reviewed && <Notice message={t("statement.stale")} />}
       {differenceCents === 0 ? (
         // Two faults can cancel out.
         needsReview ? (
@@ -54,7 +66,10 @@ export function Reconciliation({ result }: { result: StatementResult }): ReactNo
           variant="secondary"
           icon="flag-outline"
           label={t("statement.openReview")}
-          onPress={() => navigation.navigate("ReviewList")}
+          onPress={() => {
+            setReviewed(true);
+            navigation.navigate("ReviewList");
+          }}
         />
       )}
       <RowGroup>

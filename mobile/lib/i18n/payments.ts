@@ -52,6 +52,10 @@ export const collect = {
     paid: "This bill is paid",
     cancelled: "This bill is cancelled",
     hint: "There is nothing to collect.",
+    advice: {
+      paid: "Nothing: the bill has since been paid.",
+      cancelled: "Nothing: the bill has since been cancelled.",
+    },
   },
   viewReceipts: "View Receipts",
   doubleCharge: {
@@ -93,8 +97,8 @@ export const collect = {
   nextStep: "What to do",
   change: "Change details",
   paybill: {
-    title: "Or pay by M-Pesa Paybill",
-    titleIfUnpaid: "If they have not paid: M-Pesa Paybill",
+    declined: "Or pay by M-Pesa Paybill",
+    timedOut: "If they have not paid: M-Pesa Paybill",
     number: "Business number",
     account: "Account (pay code)",
   },

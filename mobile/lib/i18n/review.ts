@@ -72,5 +72,6 @@ export const statement = {
     missing_from_statement: "Not in the statement",
   },
   row: "Row {{row}}",
+  stale: "These figures are from before your review. Import again to bring them up to date.",
   openReview: "Open review list",
 } as const;

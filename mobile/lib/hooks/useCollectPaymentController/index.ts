@@ -1,20 +1,24 @@
-import { formatPhone, isUnresolved, type BillDetail, type Payment } from "@county-revenue/core";
+import { formatPhone, isUnresolved, SECOND_MS, type BillDetail, type Payment } from "@county-revenue/core";
 import { useFocusEffect, useIsFocused } from "@react-navigation/native";
 import type { UseQueryResult } from "@tanstack/react-query";
 import { useCallback, useEffect, useLayoutEffect, useState } from "react";
 import { Keyboard } from "react-native";
 
 import { usePrompts, useTracker } from "@/context/PromptsContext";
-import { useOnline } from "@/context/SessionContext";
+import { useOnline, useServerClock } from "@/context/SessionContext";
+import { announce } from "@/lib/device/announce";
 import { newId } from "@/lib/device/ids";
 import { useApiQuery } from "@/lib/hooks/useApiQuery";
 import { useNextCustomer } from "@/lib/hooks/useNextCustomer";
-import { isUnderWay, type Prompt } from "@/lib/prompts/prompt";
+import { i18n } from "@/lib/i18n";
+import { isUnderWay, phaseOf, type Prompt } from "@/lib/prompts/prompt";
 import type { ScreenProps } from "@/navigation/routes";
 import { typedShillings, usePromptForm, type PromptForm } from "./usePromptForm";
 import { useSendPrompt, type Sender } from "./useSendPrompt";
 
-export type CollectPaymentController = Pick<Sender, "sending" | "error"> & {
+const PAYBILL_POLL_MS = 5 * SECOND_MS;
+
+export type CollectPaymentController = Pick<Sender, "sending" | "justTapped" | "error"> & {
   billQuery: UseQueryResult<BillDetail>;
   /** The prompt on screen. Without one the form shows. */
   prompt: Prompt | undefined;
@@ -40,22 +44,33 @@ export function useCollectPaymentController({
   const tracker = useTracker();
   const prompts = usePrompts();
   const focused = useIsFocused();
-  const billQuery = useApiQuery("getBill", { billId });
-  const bill = billQuery.data;
 
   const [shownId, setShownId] = useState(
     () => paymentId ?? prompts.find((own) => own.request.billId === billId && isUnderWay(own))?.request.id,
   );
   const prompt = prompts.find(({ request }) => request.id === shownId);
+  const phase = prompt && phaseOf(prompt);
+  // These two screens give the Paybill number, and money paid that way is not the prompt's own.
+  const offersPaybill = focused && (phase === "declined" || phase === "timedOut");
+  const billQuery = useApiQuery(
+    "getBill",
+    { billId },
+    { background: true, refetchInterval: offersPaybill && PAYBILL_POLL_MS },
+  );
+  const bill = billQuery.data;
+  const [openedAt] = useState(useServerClock().now().toISOString());
+  const byPaybill = bill?.receipts.find(
+    ({ channel, issuedAt }) => channel === "paybill" && issuedAt > openedAt,
+  );
   const untracked = prompt ? undefined : bill?.payments.find(({ id }) => id === shownId);
-  const receiptId = prompt?.payment?.receiptId;
+  const receiptId = prompt?.payment?.receiptId ?? (offersPaybill ? byPaybill?.id : undefined);
 
   function show(id: string): void {
     Keyboard.dismiss();
     setShownId(id);
   }
 
-  const { send, sending, error, clearError } = useSendPrompt(show);
+  const { send, sending, justTapped, error, clearError } = useSendPrompt(show);
   const form = usePromptForm(bill, phone, send);
 
   useFocusEffect(useCallback(() => tracker.watch(billId, shownId), [tracker, billId, shownId]));
@@ -63,6 +78,12 @@ export function useCollectPaymentController({
   useEffect(() => {
     if (untracked && focused) tracker.follow(untracked);
   }, [tracker, untracked, focused]);
+
+  // The tracker announces results. These are the states on the way to one.
+  useEffect(() => {
+    if (phase === "waiting" || phase === "unknown" || phase === "unsent")
+      announce(i18n.t(`prompts.phases.${phase}`));
+  }, [phase]);
 
   useLayoutEffect(() => {
     if (receiptId && focused) navigation.replace("Receipt", { receiptId, justPaid: true });
@@ -75,6 +96,7 @@ export function useCollectPaymentController({
     earlier: bill?.payments.filter(({ status }) => isUnresolved(status)).at(-1),
     form,
     sending,
+    justTapped,
     error,
     online: useOnline(),
     show,

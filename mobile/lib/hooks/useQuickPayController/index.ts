@@ -77,9 +77,9 @@ export function useQuickPayController(): QuickPayController {
   const enabled = useIsFocused() && streamId !== "";
   const found = useApiQuery("listRegulars", { streamId, q }, { enabled, placeholderData: keepPreviousData });
   const typedKey = matchKey(reference);
-  const regulars = (found.data?.items ?? []).filter(
-    (regular) => regular.streamId === streamId && matchKey(regular.reference).startsWith(typedKey),
-  );
+  const regulars = (found.data?.items ?? [])
+    .filter((regular) => regular.streamId === streamId && matchKey(regular.reference).startsWith(typedKey))
+    .sort((a, b) => Number(a.paidToday) - Number(b.paidToday));
   const chosenZoneId = (zones.length === 1 ? zones[0] : zones.find(({ id }) => id === choice?.zoneId))?.id;
   // Two markets can each have a stall A1.
   const typedRegular = regulars.find(
