@@ -1,4 +1,5 @@
 import { expect, openApp, test as base } from "./support";
+import { expectAccessible } from "./support/axe";
 import {
   arrangeMarket,
   button,
@@ -45,6 +46,7 @@ test("3. Declined push payment", async ({ page, demo, market }) => {
   await payerChooses(demo, "insufficient_funds");
   await expect(shown(page, "The payer has insufficient funds.")).toBeVisible();
   await expect(shown(page, market.bill.payCode)).toBeVisible();
+  await expectAccessible(page);
   expect(await market.readBill()).toMatchObject({ status: "open", receipts: [] });
 
   await button(page, "Retry").click();
@@ -57,9 +59,11 @@ test("4. Prompt timeout", async ({ page, demo, market }) => {
   await payerChooses(demo, "ignore");
   await demo.skip(90);
   await expectHeading(page, "Timed out");
+  await expectAccessible(page);
   expect((await market.readBill()).payments).toMatchObject([{ status: "timeout" }]);
   await button(page, "Verify").click();
   await expectHeading(page, "Not confirmed yet");
+  await expectAccessible(page);
 });
 
 test("5. Repeated transaction code", async ({ page, demo, market }) => {
@@ -87,6 +91,7 @@ test("9. Phone validation", async ({ page, demo, market }) => {
   await textbox(page, "Phone number").fill("12345");
   await button(page, "Send prompt").click();
   await expect(shown(page, "Enter a valid mobile number.")).toBeVisible();
+  await expectAccessible(page);
   expect((await market.readBill()).payments).toMatchObject([{ phone: "254712345678" }]);
 });
 
@@ -98,6 +103,7 @@ test("a double tap sends one prompt, and does not press the button that takes it
   await button(page, "Collect Payment").click();
   await button(page, "Send prompt").dblclick();
   await expect(shown(page, "Prompt sent to 0712 345 678")).toBeVisible();
+  await expectAccessible(page);
   expect((await market.readBill()).payments).toHaveLength(1);
 });
 
@@ -141,6 +147,7 @@ test("a payment whose callback is lost is receipted, with its code awaited", asy
   await demo.skip(90);
   await expectHeading(page, "Payment received");
   await expect(shown(page, "code awaited")).toBeVisible();
+  await expectAccessible(page);
 });
 
 test("a prompt resumes after a reload, and its result is announced on any screen", async ({
@@ -151,6 +158,7 @@ test("a prompt resumes after a reload, and its result is announced on any screen
   await sendPrompt(page);
   await page.reload();
   await expect(button(page, /Stall 14.*Waiting/)).toBeVisible();
+  await expectAccessible(page);
   await page.getByRole("tab", { name: "Profile" }).click();
   await payerChooses(demo, "pay");
   await page.getByTestId("toast").filter({ hasText: "Stall 14 paid KES 150.00." }).click();
@@ -181,6 +189,7 @@ test("a returning stall takes at most 4 taps from Home to a sent prompt, and no 
   await button(page, "Quick Pay").click();
   await textbox(page, "Reference").fill("KDA 123A");
   await textbox(page, "Phone number").fill("0722000111");
+  await expectAccessible(page);
   await button(page, "Continue").click();
   await button(page, "Send prompt").click();
   await payerChooses(demo, "pay");

@@ -1,4 +1,5 @@
 import { expect, openApp, test } from "./support";
+import { expectAccessible } from "./support/axe";
 import {
   arrangeMarket,
   button,
@@ -32,6 +33,7 @@ test("a statement accounts for a lost callback and a stray Paybill payment, to t
   const difference = shown(page, "Difference").locator("..");
   await expect(difference).toContainText("KES 150.00");
   await expect(page.getByTestId("unmatched")).toContainText("Unmatched1");
+  await expectAccessible(page);
 
   await button(page, "Open review list").click();
   await button(page, /Money with no bill/).click();
@@ -39,6 +41,7 @@ test("a statement accounts for a lost callback and a stray Paybill payment, to t
   await button(page, /Wanjiku Kamau 0712/).click();
   await button(page, new RegExp(stray.number)).click();
   await textbox(page, "Reason").fill("She showed the M-Pesa message");
+  await expectAccessible(page);
   await button(page, "Resolve").click();
   await expectHeading(page, "Nothing to review");
 

@@ -136,7 +136,7 @@ describe("results", () => {
 
   it("offers no Retry or Paybill on an old decline once the bill is paid", async () => {
     const { standIn, api, bill } = await collecting("cancelled", "success");
-    for (const _try of [1, 2])
+    for (let tries = 0; tries < 2; tries++)
       await api.createPayment({ billId: bill.id, phone: "0712345678", amountCents: 15_000 });
     await press("Cancel");
     await open("CollectPayment", { billId: bill.id, paymentId: standIn.pushes[0].id });

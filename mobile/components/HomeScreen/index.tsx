@@ -1,8 +1,7 @@
 import { groupThousands } from "@county-revenue/core";
 import { useIsFocused } from "@react-navigation/native";
-import { useEffect, useRef, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import type { ScrollView } from "react-native";
 
 import { NoStreams } from "@/components/Records/NoStreams";
 import { PromptRow } from "@/components/Payments/PromptRow";
@@ -19,6 +18,7 @@ import {
 } from "@/components/Shared";
 import { errorMessage } from "@/lib/errorMessage";
 import { useHomeController } from "@/lib/hooks/useHomeController";
+import { useScrollToTop } from "@/lib/hooks/useScrollToTop";
 import { OwnTotal, ZoneTiles } from "./Figures";
 import { Shortcuts } from "./Shortcuts";
 import { useStyles } from "./style";
@@ -32,12 +32,7 @@ export function HomeScreen(): ReactNode {
   const reviewItems = figures?.reviewItems ?? 0;
 
   // A collector who comes back from sending a prompt must see it listed.
-  const scroll = useRef<ScrollView>(null);
-  const focused = useIsFocused();
-  const hasPrompts = prompts.length > 0;
-  useEffect(() => {
-    if (focused && hasPrompts) scroll.current?.scrollTo({ y: 0, animated: false });
-  }, [focused, hasPrompts]);
+  const scroll = useScrollToTop(useIsFocused() && prompts.length > 0);
 
   const quickPay = (
     <Button
@@ -77,7 +72,7 @@ export function HomeScreen(): ReactNode {
           action={{ label: t("common.retry"), onPress: home.refresh }}
         />
       )}
-      {hasPrompts && (
+      {prompts.length > 0 && (
         <RowGroup title={t("home.prompts")}>
           {prompts.map((prompt) => (
             <PromptRow key={prompt.request.id} prompt={prompt} />

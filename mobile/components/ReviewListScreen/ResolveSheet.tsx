@@ -29,6 +29,7 @@ export function ResolveSheet({ item, onClose }: { item: ReviewItem; onClose: () 
       tall={held}
       title={t(`review.kinds.${item.kind}`)}
       onClose={() => (reason ? setLeaving(true) : onClose())}
+      pinned={form.error && <Notice tone="bad" message={form.error} />}
       footer={
         <Button
           grow={1}
@@ -40,7 +41,6 @@ export function ResolveSheet({ item, onClose }: { item: ReviewItem; onClose: () 
         />
       }
     >
-      <Notice tone="bad" message={form.error} />
       <Column gap={space.xs}>
         {item.amountCents > 0 && <Text variant="display">{formatKes(item.amountCents)}</Text>}
         <Text selectable tone="neutral">

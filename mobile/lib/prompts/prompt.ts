@@ -46,6 +46,11 @@ export function isUnderWay({ payment }: Prompt): boolean {
   return resultOf(payment) === null;
 }
 
+/** Its result could come at any moment. */
+export function isUrgent(prompt: Prompt): boolean {
+  return ["waiting", "unknown"].includes(phaseOf(prompt));
+}
+
 export function isFinished({ payment }: Prompt): boolean {
   return payment !== null && !isUnresolved(payment.status);
 }

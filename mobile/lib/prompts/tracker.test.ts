@@ -1,8 +1,9 @@
 import { createApi, createFakeClock, MINUTE_MS, notFound, refuse } from "@county-revenue/core";
 
+import { MOST_HELD_POLLS } from "./poller";
 import { phaseOf } from "./prompt";
 import { createPromptStorage } from "./storage";
-import { createTracker, FOLLOW_MS, MOST_HELD_POLLS } from "./tracker";
+import { createTracker, FOLLOW_MS } from "./tracker";
 
 const owner = { serverUrl: "https://revenue.county.example", userId: "amina" };
 const draft = (id: string, billId = `bill-${id}`) => ({

@@ -1,28 +1,13 @@
-import {
-  canBecome,
-  isRefusal,
-  MINUTE_MS,
-  POLL_SECONDS,
-  SECOND_MS,
-  type Api,
-  type Clock,
-  type Output,
-  type Payment,
-} from "@county-revenue/core";
+import { canBecome, isRefusal, MINUTE_MS, type Api, type Clock, type Payment } from "@county-revenue/core";
 
 import { createObservable, type Observable } from "@/lib/observable";
-import { createPacer } from "./pacer";
-import { isFinished, isUnderWay, phaseOf, promptFor, resultOf, type Prompt } from "./prompt";
+import { createPoller, type PaymentNews } from "./poller";
+import { isFinished, isUnderWay, isUrgent, promptFor, resultOf, type Prompt } from "./prompt";
 import type { PromptStorage } from "./storage";
 
 /** Long enough for the server's first three questions to M-Pesa about a timed-out payment. */
 export const FOLLOW_MS = 15 * MINUTE_MS;
-/** For a timed-out or unsent prompt whose screen is closed. */
-const SLOW_POLL_MS = 10 * SECOND_MS;
-/** Android and browsers open five or six connections to a server, and other calls need some. */
-export const MOST_HELD_POLLS = 3;
 
-export type PaymentNews = Output<"getPayment">;
 export type NewPrompt = Pick<Prompt, "request" | "reference" | "payerName">;
 
 type Options = {
@@ -56,18 +41,21 @@ const ignore = (): void => {};
 /** Follows one user's prompts to their results, whichever screen is open. */
 export function createTracker({ api, clock, userId, storage, onResult }: Options): Tracker {
   const prompts = createObservable<readonly Prompt[]>([]);
-  const pacer = createPacer();
-  const polled = new Set<string>();
   let running = false;
   let restored = Promise.resolve();
   let watched: { billId: string; paymentIds: (string | undefined)[] } | undefined;
-  let heldPolls = 0;
 
   const find = (id: string): Prompt | undefined => prompts.get().find(({ request }) => request.id === id);
   const isOnScreen = ({ request }: Prompt): boolean => watched?.paymentIds.includes(request.id) ?? false;
   const isOwn = ({ payment }: Prompt): boolean => (payment?.collectorId ?? userId) === userId;
   const isOld = ({ sentAt }: Prompt): boolean => clock.now().getTime() - Date.parse(sentAt) > FOLLOW_MS;
-  const isUrgent = (prompt: Prompt): boolean => ["waiting", "unknown"].includes(phaseOf(prompt));
+  const { poll, hurry } = createPoller({
+    api,
+    find: (id) => (running ? find(id) : undefined),
+    isOnScreen,
+    put,
+    record,
+  });
 
   function put(prompt: Prompt): void {
     const all = prompts.get();
@@ -104,43 +92,6 @@ export function createTracker({ api, clock, userId, storage, onResult }: Options
     (isFinished(prompt) || !isOwn(prompt) ? storage.remove(payment.id) : storage.save(prompt)).catch(ignore);
   }
 
-  /** Resolves to whether there was news, after which the next poll need not wait. */
-  async function ask(prompt: Prompt): Promise<boolean> {
-    const paymentId = prompt.request.id;
-    const seen = prompt.payment?.status;
-    const inTouch = prompt.contact === "answered";
-    const hold = inTouch && (isOnScreen(prompt) || (isUrgent(prompt) && heldPolls < MOST_HELD_POLLS));
-    if (hold) heldPolls++;
-    try {
-      const input = hold ? { paymentId, wait: POLL_SECONDS, seen } : { paymentId };
-      const payment = await api.getPayment(input, { background: true });
-      if (find(paymentId)) record(payment);
-      const now = find(paymentId);
-      return now?.contact !== prompt.contact || now.payment?.status !== seen;
-    } catch (error) {
-      const absent = !seen && isRefusal(error) && error.status === 404;
-      const contact = absent ? "absent" : "lost";
-      // If the prompt has changed meanwhile, as by Retry, this failure is old news.
-      if (find(paymentId) === prompt && prompt.contact !== contact) put({ ...prompt, contact });
-      return false;
-    } finally {
-      if (hold) heldPolls--;
-    }
-  }
-
-  async function poll(id: string): Promise<void> {
-    if (polled.has(id)) return;
-    polled.add(id);
-    for (let prompt = find(id); running && prompt && !isFinished(prompt); prompt = find(id)) {
-      // Started before the call: a held answer uses it up, and an instant one waits it out.
-      const pause = pacer.pause(
-        isUrgent(prompt) || isOnScreen(prompt) ? POLL_SECONDS * SECOND_MS : SLOW_POLL_MS,
-      );
-      if (prompt.contact === "sending" || !(await ask(prompt))) await pause;
-    }
-    polled.delete(id);
-  }
-
   function follow(payment: Payment): void {
     record(payment);
     void poll(payment.id);
@@ -175,13 +126,13 @@ export function createTracker({ api, clock, userId, storage, onResult }: Options
       }
       if (find(id) === prompt) put({ ...prompt, contact: "lost" });
     }
-    pacer.hurry();
+    hurry();
     void poll(id);
     return id;
   }
 
   function catchUp(): void {
-    pacer.hurry();
+    hurry();
     void restored
       .then(() => api.listPayments({ mine: true, state: "unresolved" }, { background: true }))
       .then(({ items }) =>
@@ -202,7 +153,7 @@ export function createTracker({ api, clock, userId, storage, onResult }: Options
     catchUp,
     watch(billId, paymentId) {
       const screen = (watched = { billId, paymentIds: [paymentId] });
-      pacer.hurry();
+      hurry();
       return () => {
         if (watched === screen) watched = undefined;
         const shown = paymentId === undefined ? undefined : find(paymentId);
@@ -221,7 +172,7 @@ export function createTracker({ api, clock, userId, storage, onResult }: Options
       return () => {
         running = false;
         clearInterval(sweep);
-        pacer.hurry();
+        hurry();
       };
     },
   };

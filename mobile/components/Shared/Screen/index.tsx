@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactNode, Ref } from "react";
 import {
   KeyboardAvoidingView,
+  Platform,
   RefreshControl,
   ScrollView,
   View,
@@ -72,6 +73,8 @@ export function Screen(props: Props): ReactNode {
           <View style={[styles.fill, title ? styles.underHeader : undefined]}>
             <ScrollView
               ref={props.scrollRef}
+              // So that a keyboard can scroll a page that has no control in it.
+              tabIndex={Platform.OS === "web" ? 0 : undefined}
               keyboardShouldPersistTaps="handled"
               contentContainerStyle={[
                 column,

@@ -7,6 +7,7 @@ import { Keyboard } from "react-native";
 import { usePrompts, useTracker } from "@/context/PromptsContext";
 import { useOnline, useServerClock } from "@/context/SessionContext";
 import { announce } from "@/lib/device/announce";
+import { vibrate } from "@/lib/device/haptics";
 import { newId } from "@/lib/device/ids";
 import { useApiQuery } from "@/lib/hooks/useApiQuery";
 import { useNextCustomer } from "@/lib/hooks/useNextCustomer";
@@ -86,8 +87,13 @@ export function useCollectPaymentController({
   }, [phase]);
 
   useLayoutEffect(() => {
-    if (receiptId && focused) navigation.replace("Receipt", { receiptId, justPaid: true });
-  }, [navigation, receiptId, focused]);
+    if (!receiptId || !focused) return;
+    if (offersPaybill) {
+      vibrate("success");
+      announce(i18n.t("receipts.paid"));
+    }
+    navigation.replace("Receipt", { receiptId, justPaid: true });
+  }, [navigation, receiptId, focused, offersPaybill]);
 
   return {
     billQuery,

@@ -20,6 +20,7 @@ import type { NewPrompt } from "@/lib/prompts/tracker";
 
 /** Null until typed over, so that a prefilled field follows the bill when that is read again. */
 type Values = { phone: string | null; amountCents: string | null };
+const BLANK: Values = { phone: null, amountCents: null };
 
 export type PromptForm = Form<Values> & {
   phone: string;
@@ -50,7 +51,7 @@ export function usePromptForm(
   }
 
   const form = useForm({
-    initial: { phone: null, amountCents: null } as Values,
+    initial: BLANK,
     schema: endpoints.createPayment.input,
     toInput: (values) => ({ billId: bill?.id, phone: read(values).phone, amountCents: read(values).cents }),
     check: (values) => ({

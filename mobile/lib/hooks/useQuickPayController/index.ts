@@ -32,6 +32,7 @@ import { useLastChoice, type Choice } from "./useLastChoice";
  * The other two are kept outside the form, and are named here so that their errors land beside them.
  */
 type Values = { phone: string | null; reference: null; zoneId: null };
+const BLANK: Values = { phone: null, reference: null, zoneId: null };
 type Request = Input<"quickPay">;
 
 export type QuickPayController = {
@@ -104,7 +105,7 @@ export function useQuickPayController(): QuickPayController {
   });
 
   const form = useForm({
-    initial: { phone: null, reference: null, zoneId: null } as Values,
+    initial: BLANK,
     schema: endpoints.quickPay.input,
     toInput: (values) => ({ streamId, zoneId: chosenZoneId, reference, phone: phoneOf(values) }),
     check: (values) => ({

@@ -7,6 +7,7 @@ import { useRefreshMoney } from "@/lib/hooks/useApiQuery";
 import { useForm, type Form } from "@/lib/hooks/useForm";
 
 type Values = { reason: string; outcome: Exclude<ReviewOutcome, "closed">; bill: Bill | null };
+const BLANK: Values = { reason: "", outcome: "assigned", bill: null };
 
 export function useResolveForm(item: ReviewItem, onDone: () => void): Form<Values> {
   const { t } = useTranslation();
@@ -17,7 +18,7 @@ export function useResolveForm(item: ReviewItem, onDone: () => void): Form<Value
   const assigns = ({ outcome }: Values): boolean => held && outcome === "assigned";
 
   return useForm({
-    initial: { reason: "", outcome: "assigned", bill: null } as Values,
+    initial: BLANK,
     schema: endpoints.resolveReviewItem.input,
     toInput: (values) => ({
       itemId: item.id,
