@@ -34,6 +34,9 @@ test("2. Successful push payment", async ({ page, demo, market }) => {
     balanceCents: 0,
     receipts: 1,
   });
+  expect((await market.api.getPayment({ paymentId: receipts[0].paymentId })).receipt?.id).toBe(
+    receipts[0].id,
+  );
   await expect(shown(page, receipts[0].number)).toBeVisible();
   await expect(shown(page, receipts[0].transactionCode)).toBeVisible();
 

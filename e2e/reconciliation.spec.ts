@@ -37,6 +37,8 @@ test("a statement accounts for a lost callback and a stray Paybill payment, to t
 
   await button(page, "Open review list").click();
   await button(page, /Money with no bill/).click();
+  await page.getByRole("searchbox").fill(prompted.number);
+  await expect(button(page, /Wanjiku Kamau BL-/)).toHaveText([new RegExp(prompted.number)]);
   await page.getByRole("searchbox").fill("Wanjiku");
   await button(page, /Wanjiku Kamau 0712/).click();
   await button(page, new RegExp(stray.number)).click();

@@ -88,7 +88,7 @@ describe("when no answer comes", () => {
   it("resends nothing on reconnect or restart, and Retry reuses the id", async () => {
     const { standIn } = await collecting("success");
     standIn.reachable = false;
-    await press("Send prompt");
+    fireEvent.press(screen.getByRole("button", { name: "Send prompt" }));
     await heading("Status unknown");
 
     standIn.reachable = true;
