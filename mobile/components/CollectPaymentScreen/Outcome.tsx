@@ -59,8 +59,8 @@ export function PaybillCard({ title, payCode }: { title: string; payCode: string
   const { t } = useTranslation();
   const { paybillNumber } = useSession().county;
   const figures = [
-    [t("collect.paybill.number"), paybillNumber],
-    [t("collect.paybill.account"), payCode],
+    [t("bills.detail.paybillNumber"), paybillNumber],
+    [t("bills.detail.payCode"), payCode],
   ];
   return (
     <Card>

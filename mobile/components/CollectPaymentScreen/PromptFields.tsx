@@ -65,7 +65,7 @@ export function PromptFields({ bill, collect }: Props): ReactNode {
       <Field
         large
         label={t("collect.amount")}
-        prefix={t("collect.currency")}
+        prefix={t("bills.currency")}
         inputMode="numeric"
         selectTextOnFocus
         readOnly={sending}

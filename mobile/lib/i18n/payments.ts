@@ -31,7 +31,6 @@ export const collect = {
   title: "Collect Payment",
   balance: "Balance",
   amount: "Amount",
-  currency: "KES",
   phone: "Phone number",
   phoneHint: "The prompt goes to this M-Pesa line.",
   otherPhoneHint: "This is not the payer's own number, which is recorded.",
@@ -99,8 +98,6 @@ export const collect = {
   paybill: {
     declined: "Or pay by M-Pesa Paybill",
     timedOut: "If they have not paid: M-Pesa Paybill",
-    number: "Business number",
-    account: "Account (pay code)",
   },
 } as const;
 
