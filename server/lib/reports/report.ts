@@ -7,6 +7,7 @@ import {
   sumOf,
 } from "@county-revenue/core";
 import type { Db } from "@/lib/db/database";
+import { inSnapshot } from "@/lib/db/transact";
 import type { StaffServices } from "@/lib/runtime/services";
 import { readBilling, readMoneyInReview, readPenalties } from "./billing";
 import {
@@ -20,7 +21,7 @@ import {
 } from "./collections";
 import { type NameOf, readNames } from "./names";
 import { type OverduePaging, readAgeing, readOverdueBills } from "./overdue";
-import { inReportSnapshot, reportScope, type Scope } from "./scope";
+import { reportScope, type Scope } from "./scope";
 
 const NO_PROMPTS: PromptCounts = { succeeded: 0, failed: 0, cancelled: 0, timedOut: 0 };
 
@@ -68,7 +69,7 @@ export async function readFigures(db: Db, scope: Scope, nameOf: NameOf): Promise
 
 export function getReport(services: StaffServices, input: ReportFilters & OverduePaging): Promise<Report> {
   const scope = reportScope(services, input);
-  return inReportSnapshot(services.database.reportDb, async (db) => ({
+  return inSnapshot({ db: services.database.reportDb }, async ({ db }) => ({
     overdue: await readOverdueBills(db, scope, input),
     ...(await readFigures(db, scope, await readNames(db))),
   }));

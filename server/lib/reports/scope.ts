@@ -10,9 +10,7 @@ import {
   startOfMonth,
 } from "@county-revenue/core";
 import { and, between, type Column, eq, or, type SQL, sql } from "drizzle-orm";
-import type { Db } from "@/lib/db/database";
 import type { Grain } from "@/lib/db/schema";
-import { inSnapshot } from "@/lib/db/transact";
 import type { StaffServices } from "@/lib/runtime/services";
 
 /** What a report covers, once its defaults and the caller's rights are applied. */
@@ -83,13 +81,4 @@ export function totalsIn(table: TotalsTable, scope: Scope, coarse: Grain): SQL |
 /** A sum that is zero over no rows, and arrives as a number. */
 export function total(value: Column | SQL, where?: SQL): SQL<number> {
   return sql<number>`coalesce(sum(${value})${where && sql` filter (where ${where})`}, 0)::bigint`;
-}
-
-/** Every query of `read` sees the same moment, whatever is paid meanwhile. */
-export function inReportSnapshot<Result>(reportDb: Db, read: (db: Db) => Promise<Result>): Promise<Result> {
-  return inSnapshot({ db: reportDb }, async ({ db }) => {
-    // Compiling one of these queries takes longer than running it.
-    await db.execute(sql`set local jit = off`);
-    return read(db);
-  });
 }

@@ -12,7 +12,7 @@ import { bills, payers, penalties } from "@/lib/db/schema";
 import type { NameOf } from "../names";
 import { isOverdueIn } from "../overdue";
 import { matchesFilters, type Scope } from "../scope";
-import { type CsvSource, type Placed, withNames } from "./source";
+import { type CsvSource, type Ids, type Names, type Placed } from "./source";
 import { spool } from "./spool";
 
 const billColumns = sql`
@@ -20,6 +20,15 @@ const billColumns = sql`
   bills.stream_id as "streamId", bills.zone_id as "zoneId", bills.collector_id as "collectorId"`;
 
 const billsWithPayers = sql`${bills} join ${payers} on payers.id = bills.payer_id`;
+
+function withNames<Row extends Ids>(row: Row, nameOf: NameOf): Row & Names {
+  return {
+    streamName: nameOf(row.streamId),
+    zoneName: nameOf(row.zoneId),
+    collectorName: nameOf(row.collectorId),
+    ...row,
+  };
+}
 
 export function overdueSource(snapshot: Db, scope: Scope, nameOf: NameOf): Promise<CsvSource> {
   const query = sql`

@@ -1,7 +1,9 @@
-import { setImmediate } from "node:timers/promises";
 import { EXPORT_ROWS_HEADER } from "@county-revenue/core";
 import type { Logger } from "pino";
 import type { CsvSource } from "./source";
+
+/** Keeps the database busy while earlier chunks are compressed and sent. */
+const CHUNKS_AHEAD = 4;
 
 /**
  * Reads from the source only as fast as the client takes it. A failure breaks the connection before the
@@ -17,23 +19,24 @@ export function csvDownload(source: CsvSource, fileName: string, request: Reques
   request.signal.addEventListener("abort", abandon);
   if (request.signal.aborted || request.method === "HEAD") abandon();
 
-  const body = new ReadableStream<Uint8Array>({
-    start: (controller) => controller.enqueue(Buffer.from(source.heading)),
-    async pull(controller) {
-      try {
-        // The embedded database answers without a turn of the event loop, which would keep other requests out.
-        await setImmediate();
-        const chunk = await source.chunks.next();
-        if (chunk.done) controller.close();
-        else controller.enqueue(chunk.value);
-      } catch (err) {
-        if (!abandoned) log.error({ err }, "export broke off");
-        // Not the error itself, which Next would print with the query's parameters.
-        controller.error(new Error("The export broke off"));
-      }
+  const body = new ReadableStream<Uint8Array>(
+    {
+      start: (controller) => controller.enqueue(Buffer.from(source.heading)),
+      async pull(controller) {
+        try {
+          const chunk = await source.chunks.next();
+          if (chunk.done) controller.close();
+          else controller.enqueue(chunk.value);
+        } catch (err) {
+          if (!abandoned) log.error({ err }, "export broke off");
+          // Not the error itself, which Next would print with the query's parameters.
+          controller.error(new Error("The export broke off"));
+        }
+      },
+      cancel: abandon,
     },
-    cancel: abandon,
-  });
+    { highWaterMark: CHUNKS_AHEAD },
+  );
   return new Response(body, {
     headers: {
       "Content-Type": "text/csv; charset=utf-8",

@@ -9,11 +9,12 @@ import {
 } from "@county-revenue/core";
 import { audit } from "@/lib/audit/record";
 import type { Db } from "@/lib/db/database";
+import { inSnapshot } from "@/lib/db/transact";
 import type { StaffServices } from "@/lib/runtime/services";
 import { readCollectedByDay } from "../collections";
 import { type NameOf, readNames } from "../names";
 import { readFigures } from "../report";
-import { inReportSnapshot, reportScope, type Scope } from "../scope";
+import { reportScope, type Scope } from "../scope";
 import { adjustmentsSource, overdueSource } from "./bills";
 import { csvDownload } from "./download";
 import { receiptsSource } from "./receipts";
@@ -32,7 +33,7 @@ export async function exportReport(
 ): Promise<Response> {
   const { reportDb } = services.database;
   const scope = reportScope(services, filters);
-  const { source, nameOf } = await inReportSnapshot(reportDb, async (snapshot) => {
+  const { source, nameOf } = await inSnapshot({ db: reportDb }, async ({ db: snapshot }) => {
     const nameOf = await readNames(snapshot);
     if (table === "receipts") {
       return {
