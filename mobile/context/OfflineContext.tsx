@@ -28,7 +28,11 @@ export function OfflineProvider({ children }: { children: ReactNode }): ReactNod
     const owner = { serverUrl, userId: user.id };
     const opening = Promise.all([openQueue(owner, api, clock), openLocalCopy(userCache(owner), clock)]).then(
       ([queue, copy]) => {
-        const stops = [queue.close, mirrorQueries(client, copy), mirrorQueue(queue, client, copy, clock)];
+        const stops = [
+          queue.close,
+          mirrorQueries(queue, client, copy),
+          mirrorQueue(queue, client, copy, clock),
+        ];
         setOffline({ queue, copy, local: observeLocal(copy, queue, clock) });
         return stops;
       },

@@ -8,6 +8,7 @@ import { HomeScreen } from "@/components/HomeScreen";
 import { ProfileScreen } from "@/components/ProfileScreen";
 import { ReportsScreen } from "@/components/ReportsScreen";
 import { Icon, Text, Touchable, type IconName } from "@/components/Shared";
+import { useQueueState } from "@/context/OfflineContext";
 import { useSession } from "@/context/SessionContext";
 import { makeStyles, radius, size, space, useTheme } from "@/lib/theme";
 import type { TabParams } from "./routes";
@@ -25,17 +26,20 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const styles = useStyles();
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const { held } = useQueueState();
   return (
     <View role="navigation" style={[styles.bar, { paddingBottom: insets.bottom }]}>
       <View role="tablist" style={styles.tabs}>
         {state.routes.map((route, index) => {
           const name = route.name as keyof TabParams;
           const active = index === state.index;
+          const flagged = name === "Profile" && held.length > 0;
           return (
             <Touchable
               key={route.key}
               role="tab"
               aria-label={t(`common.tabs.${name}`)}
+              accessibilityHint={flagged ? t("sync.needsAttention") : undefined}
               aria-selected={active}
               onPress={() => navigation.navigate(name)}
               style={styles.tab}
@@ -43,6 +47,7 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
               <View style={[styles.disc, active && styles.activeDisc]}>
                 <Icon name={ICONS[name]} color={active ? colors.onAccent : colors.secondary} />
               </View>
+              {flagged && <View style={styles.flag} />}
               <Text variant="caption" tone={active ? undefined : "neutral"} numberOfLines={1}>
                 {t(`common.tabs.${name}`)}
               </Text>
@@ -83,6 +88,18 @@ const useStyles = makeStyles((colors) => ({
     justifyContent: "center",
     borderRadius: radius.pill,
     overflow: "hidden",
+  },
+  flag: {
+    position: "absolute",
+    top: 6,
+    left: "50%",
+    marginLeft: 8,
+    width: 12,
+    height: 12,
+    borderRadius: radius.pill,
+    borderWidth: 2,
+    borderColor: colors.card,
+    backgroundColor: colors.ink.bad,
   },
   activeDisc: { backgroundColor: colors.accent },
 }));

@@ -20,9 +20,9 @@ import type { BillSubject } from "@/lib/offline/drafts";
 import type { Catalog } from "@/lib/offline/localCopy";
 import { useStyles } from "./style";
 
-type Props = { payer: BillSubject["payer"]; catalog: Catalog; fix?: string };
+type Props = { payer: BillSubject["payer"]; catalog: Catalog; fix?: string; onChangePayer?: () => void };
 
-export function BillForm({ payer, catalog, fix }: Props): ReactNode {
+export function BillForm({ payer, catalog, fix, onChangePayer }: Props): ReactNode {
   const styles = useStyles();
   const { t } = useTranslation();
   const { form, streams, stream, dueDate, isPastDue, totalCents } = useNewBillController(payer, catalog, fix);
@@ -47,7 +47,16 @@ export function BillForm({ payer, catalog, fix }: Props): ReactNode {
     <Screen title={t("bills.form.title")} contentStyle={styles.form} footer={footer}>
       <Notice tone="bad" message={form.error} />
       <Card style={styles.payer}>
-        <ListRow title={payer.name} subtitle={formatPhone(payer.phone)} />
+        <ListRow
+          title={payer.name}
+          subtitle={formatPhone(payer.phone)}
+          trailing={
+            onChangePayer &&
+            !form.dirty && (
+              <Button variant="link" compact label={t("bills.form.changePayer")} onPress={onChangePayer} />
+            )
+          }
+        />
       </Card>
       <PickerField
         label={t("bills.form.stream")}

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { NoStreams } from "@/components/Records/NoStreams";
@@ -13,6 +13,7 @@ export function NewBillScreen({ route: { params = {} }, navigation }: ScreenProp
   const { t } = useTranslation();
   const { catalog, query } = useCatalog();
   const payer = usePayer(params.payerId);
+  const [choosesPayer] = useState(!params.payerId);
   const title = t("bills.form.title");
   const instead = (state: ReactNode): ReactNode => <Screen title={title}>{state}</Screen>;
 
@@ -30,5 +31,12 @@ export function NewBillScreen({ route: { params = {} }, navigation }: ScreenProp
     );
   }
   if (!payer.record) return instead(<QueryState query={payer.query} />);
-  return <BillForm payer={payer.record} catalog={catalog} fix={params.fix} />;
+  return (
+    <BillForm
+      payer={payer.record}
+      catalog={catalog}
+      fix={params.fix}
+      onChangePayer={choosesPayer ? () => navigation.setParams({ payerId: undefined }) : undefined}
+    />
+  );
 }

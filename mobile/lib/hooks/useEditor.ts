@@ -7,7 +7,7 @@ import { useSession } from "@/context/SessionContext";
 import { newId } from "@/lib/device/ids";
 
 /** A sheet that is open on `item`, or on a new record that will take `id`, so that saving again cannot add two. */
-export type Editing<Item> = { id: string; item?: Item; close: () => void; finish: () => Promise<void> };
+export type Editing<Item> = { id: string; item?: Item; close: () => void; finish: () => void };
 
 export type Editor<Item> = { editing: Editing<Item> | undefined; open: (item?: Item) => void };
 
@@ -19,9 +19,10 @@ export function useEditor<Item extends { id: string }>(): Editor<Item> {
   const [opened, setOpened] = useState<{ id: string; item?: Item }>();
   const close = (): void => setOpened(undefined);
 
-  async function finish(): Promise<void> {
+  function finish(): void {
     // Names, rates and zones show all over the app, and an official may have edited themselves.
-    await Promise.all([client.invalidateQueries(), session.refresh()]);
+    void client.invalidateQueries();
+    void session.refresh();
     close();
     toast({ message: t("common.saved") });
   }

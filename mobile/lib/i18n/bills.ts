@@ -34,6 +34,7 @@ export const bills = {
   form: {
     title: "New Bill",
     whoPays: "Who is this bill for?",
+    changePayer: "Change",
     stream: "Revenue stream",
     chooseStream: "Choose a revenue stream.",
     quantity: "Quantity",
@@ -114,6 +115,7 @@ export const bills = {
     proposedPercent:
       "{{amount}}, which is {{percent}} of the principal. It is not in the balance until you apply it.",
     apply: "Apply penalty",
+    applyConfirm: "Add to the bill",
     applyTitle: "Apply this penalty?",
     applyMessage: "The balance rises by {{amount}}. Only an official can waive it.",
     lateReason: "Not paid by {{day}}",

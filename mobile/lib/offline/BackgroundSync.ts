@@ -1,13 +1,13 @@
 import { HOUR_MS, MINUTE_MS } from "@county-revenue/core";
 import { useQuery } from "@tanstack/react-query";
-import { useEffect } from "react";
+import { useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useToast } from "@/components/Shared";
 import { useOffline, useQueueState } from "@/context/OfflineContext";
 import { useApi, useOnline, useServerClock, useSession } from "@/context/SessionContext";
 import { navigationRef } from "@/navigation/navigationRef";
-import { downloadZones } from "./download";
+import { zonesDownload, type ZoneRecords } from "./download";
 import { isAwaited } from "./save";
 import { useCatalog } from "./useCatalog";
 
@@ -23,19 +23,24 @@ function useDailyDownload(): void {
   const online = useOnline();
   const { waiting } = useQueueState();
   const scope = [user.role, ...user.zoneIds].join();
+  const unfinished = useRef<{ scope: string; startedAt: Date; run: () => Promise<ZoneRecords> }>(undefined);
 
   useQuery({
     queryKey: ["download", scope],
     // The queue goes first, and so is not counted again in what comes back.
     enabled: online && waiting.length === 0,
-    // Static, or every payment and reconnection would restart a download that keeps failing.
+    // Static, so that refreshing the screens' figures does not set it off.
     staleTime: "static",
     refetchInterval: DOWNLOAD_CHECK_MS,
     retry: false,
-    async queryFn({ signal }) {
+    async queryFn() {
       const [last, now] = [copy.get().download, clock.now()];
       if (last?.scope === scope && now.getTime() - Date.parse(last.at) < DOWNLOAD_EVERY_MS) return false;
-      await copy.keepDownload(await downloadZones(api, signal), scope, now);
+      if (unfinished.current?.scope !== scope)
+        unfinished.current = { scope, startedAt: now, run: zonesDownload(api) };
+      const { run, startedAt } = unfinished.current;
+      await copy.keepDownload(await run(), scope, startedAt);
+      unfinished.current = undefined;
       return true;
     },
   });

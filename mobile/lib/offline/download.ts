@@ -23,12 +23,23 @@ export async function readAll<Item>(
 
 export type ZoneRecords = { payers: Payer[]; bills: Bill[]; hasEveryUnpaidBill: boolean };
 
-export async function downloadZones(api: Api, signal: AbortSignal): Promise<ZoneRecords> {
-  const options = { background: true, signal };
-  const payers = await readAll((paging) => api.listPayers(paging, options), MAX_DOWNLOADED);
-  const bills = await readAll(
-    (paging) => api.listBills({ ...paging, unpaid: true }, options),
-    MAX_DOWNLOADED,
-  );
-  return { payers: payers.items, bills: bills.items, hasEveryUnpaidBill: bills.nextCursor === null };
+/** Returns the way to download. Called again after a failure, it fetches only the pages that it lacks. */
+export function zonesDownload(api: Api): () => Promise<ZoneRecords> {
+  function resumable<Item>(read: (paging: Paging) => Promise<Page<Item>>): () => Promise<Page<Item>> {
+    const pages = new Map<string | undefined, Page<Item>>();
+    return () =>
+      readAll(async (paging) => {
+        const page = pages.get(paging.cursor) ?? (await read(paging));
+        pages.set(paging.cursor, page);
+        return page;
+      }, MAX_DOWNLOADED);
+  }
+
+  const background = { background: true };
+  const readPayers = resumable((paging) => api.listPayers(paging, background));
+  const readBills = resumable((paging) => api.listBills({ ...paging, unpaid: true }, background));
+  return async () => {
+    const [payers, bills] = [await readPayers(), await readBills()];
+    return { payers: payers.items, bills: bills.items, hasEveryUnpaidBill: bills.nextCursor === null };
+  };
 }

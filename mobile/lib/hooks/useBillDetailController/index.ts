@@ -54,7 +54,8 @@ export function useBillDetailController(billId: string): BillController {
   const reminder = useReminder(() => api.remindAboutBill({ billId }));
 
   const announce = (message: string) => async (): Promise<void> => {
-    await refreshMoney();
+    void refreshMoney();
+    await query.refetch({ cancelRefetch: false });
     toast({ message });
   };
   const cancel = useMutation({
@@ -70,7 +71,7 @@ export function useBillDetailController(billId: string): BillController {
       const sure = await confirm({
         title: t("bills.penalty.applyTitle"),
         message: t("bills.penalty.applyMessage", { amount: formatKes(amountCents) }),
-        confirmLabel: t("bills.penalty.apply"),
+        confirmLabel: t("bills.penalty.applyConfirm"),
       });
       if (!sure || !bill) return;
       const reason = t("bills.penalty.lateReason", { day: formatDay(bill.dueDate) });

@@ -47,7 +47,7 @@ export function useRuleForm({ id, item, finish }: Editing<PenaltyRule>): Form<Va
       if (item)
         await api.updatePenaltyRule({ ruleId: id, ...changedFields(item, { ...item, ...fields, active }) });
       else await api.createPenaltyRule({ ...fields, id });
-      await finish();
+      finish();
     },
   });
 }

@@ -38,7 +38,7 @@ export function useStreamForm({ id, item, finish }: Editing<Stream>): Form<Value
       if (item)
         await api.updateStream({ streamId: id, ...changedFields(item, { ...item, ...fields, active }) });
       else await api.createStream({ ...fields, id });
-      await finish();
+      finish();
     },
   });
 }

@@ -21,7 +21,7 @@ export function useUserForm({ id, item, finish }: Editing<User>): Form<Values> {
     async onSubmit(fields, { active }) {
       if (item) await api.updateUser({ userId: id, ...changedFields(item, { ...item, ...fields, active }) });
       else await api.createUser({ ...fields, id });
-      await finish();
+      finish();
     },
   });
 }

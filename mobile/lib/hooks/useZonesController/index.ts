@@ -11,7 +11,7 @@ export function useZoneForm({ id, item, finish }: Editing<Zone>): Form<{ name: s
     schema: endpoints.createZone.input,
     async onSubmit({ name }) {
       await (item ? api.updateZone({ zoneId: id, name }) : api.createZone({ id, name }));
-      await finish();
+      finish();
     },
   });
 }

@@ -1,0 +1,291 @@
+import { createHttpApi, CALL_TIMEOUT_MS, DAY_MS, MINUTE_MS, refuse } from "@county-revenue/core";
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+
+import { COLLECTOR_EMAIL, OFFICIAL_EMAIL } from "@/lib/standIn";
+import { fillStorage } from "./phone";
+import {
+  addBillOnScreen,
+  addPenaltyOnScreen,
+  createMarket,
+  expectText,
+  open,
+  openProfile,
+  registerPayer,
+  switchUser,
+} from "./records";
+import { press, renderApp, renderSignedIn, setAirplaneMode, signIn, touch, type } from "./renderApp";
+
+const storedKeys = async (prefix: string) =>
+  (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix));
+
+/** Signed in, with the day's download stored. */
+async function ready(standIn, email?: string) {
+  await renderSignedIn(standIn, email);
+  await waitFor(async () => expect((await storedKeys("cache:")).join()).toContain(":download"));
+}
+
+async function restart(standIn) {
+  screen.unmount();
+  await renderApp(standIn);
+  await screen.findByRole("tab", { name: "Home" });
+}
+
+describe("the phone's copy", () => {
+  it("finds a payer by plate and bills them after a restart with no signal", async () => {
+    const { standIn, api, addBill, payer } = await createMarket();
+    await addBill(-1, "KDA 123A");
+    await ready(standIn);
+    await setAirplaneMode(true);
+    await restart(standIn);
+
+    await open("SearchPayer");
+    await type("Search payers", "kda123");
+    await screen.findByText("KDA 123A");
+    await press(/Wanjiku Kamau/);
+    await expectText("outstanding", "KES 150.00");
+    await addBillOnScreen("Stall 2", "2");
+    await addPenaltyOnScreen("20");
+    await expectText("balance", "KES 120.00");
+    await restart(standIn);
+    await open("PayerDetail", { payerId: payer.id });
+    await expectText("outstanding", "KES 270.00");
+
+    await setAirplaneMode(false);
+    await waitFor(() => expect(screen.queryByText("pending sync")).toBeNull());
+    await expectText("outstanding", "KES 270.00");
+    expect(await api.getPayer({ payerId: payer.id })).toMatchObject({ outstandingCents: 27_000 });
+  });
+
+  it("is downloaded once a day, as background work", async () => {
+    const { standIn } = await createMarket();
+    const downloads = () => standIn.calls.filter(({ name }) => name === "listPayers");
+    await ready(standIn);
+    await restart(standIn);
+    await setAirplaneMode(true);
+    await setAirplaneMode(false);
+    expect(downloads()).toMatchObject([{ background: true }]);
+
+    standIn.clock.advance(DAY_MS);
+    await touch();
+    await signIn(COLLECTOR_EMAIL, () => standIn.signInCode(COLLECTOR_EMAIL));
+    await waitFor(() => expect(downloads()).toHaveLength(2));
+  });
+
+  it("proposes a late penalty offline, and syncs it once", async () => {
+    const { standIn, api, addBill, stream } = await createMarket();
+    await api.createPenaltyRule({ streamId: stream.id, kind: "percent", value: 1000, graceDays: 0 });
+    const { id: billId } = await addBill(-2);
+    await ready(standIn);
+    await setAirplaneMode(true);
+    await open("BillDetail", { billId });
+    await expectText("balance", "KES 150.00");
+    await press(/^Proposed late penalty/);
+    await press("Add to the bill");
+    await expectText("balance", "KES 165.00");
+    expect(screen.queryByText("Proposed late penalty")).toBeNull();
+
+    await setAirplaneMode(false);
+    await waitFor(() => expect(screen.queryByText("pending sync")).toBeNull());
+    await expectText("balance", "KES 165.00");
+    expect(await api.getBill({ billId })).toMatchObject({ balanceCents: 16_500, proposedPenalties: [] });
+  });
+});
+
+it("dates a bill by the server's clock on a phone set to 2020", async () => {
+  const { standIn, api, payer } = await createMarket();
+  const phone = { connect: standIn.connect, clock: { now: () => new Date("2020-01-01T09:00:00Z") } };
+  await renderApp(phone);
+  await signIn(COLLECTOR_EMAIL, () => standIn.signInCode(COLLECTOR_EMAIL));
+  await waitFor(async () => expect((await storedKeys("cache:")).join()).toContain(":download"));
+  await setAirplaneMode(true);
+  await restart(phone);
+  await open("PayerDetail", { payerId: payer.id });
+  await addBillOnScreen("Stall 2");
+  await setAirplaneMode(false);
+
+  await screen.findByText("BL-20261118-0001");
+  expect((await api.listBills({})).items).toMatchObject([{ dueDate: "2026-11-25", status: "open" }]);
+});
+
+it("keeps a duplicate payer's id working once the server has merged them", async () => {
+  const { standIn, api, payer, addBill } = await createMarket();
+  await addBill();
+  await ready(standIn);
+  await setAirplaneMode(true);
+  await registerPayer("W. Kamau", "+254712345678", "22334455");
+  await addBillOnScreen("Stall 2", "1");
+  await press("Back");
+  await setAirplaneMode(false);
+
+  expect(await screen.findByText("Wanjiku Kamau")).toBeOnTheScreen();
+  await expectText("outstanding", "KES 200.00");
+  await addBillOnScreen("Stall 3", "1");
+  expect((await api.listPayers({})).items).toMatchObject([{ id: payer.id, outstandingCents: 25_000 }]);
+});
+
+describe("Needs attention", () => {
+  async function refusedBillWithPenalty() {
+    const market = await createMarket();
+    const { standIn, api, payer, stream } = market;
+    await ready(standIn);
+    await setAirplaneMode(true);
+    await open("PayerDetail", { payerId: payer.id });
+    await addBillOnScreen("Stall 2");
+    await addPenaltyOnScreen("20");
+    await api.updateStream({ streamId: stream.id, active: false });
+    await api.createStream({
+      name: "Open-air market",
+      code: "AIR",
+      unitRateCents: 3000,
+      unit: "day",
+      defaultDueDays: 0,
+    });
+    await setAirplaneMode(false);
+    await press(/^The server refused something/);
+    await screen.findByText("That revenue stream is no longer in use.");
+    expect(screen.getAllByTestId("held-entry")).toHaveLength(2);
+    return market;
+  }
+
+  it("opens a refused bill to fix, and then syncs its penalty too", async () => {
+    const { api } = await refusedBillWithPenalty();
+    await press("Fix");
+    expect(await screen.findByLabelText("Reference")).toHaveDisplayValue("Stall 2");
+    await press(/^Revenue stream/);
+    await press(/^Open-air market/, "radio");
+    await press("Save");
+    await expectText("balance", "KES 110.00");
+    expect((await api.listBills({})).items).toMatchObject([{ amountCents: 9000, penaltyCents: 2000 }]);
+    expect(await storedKeys("queue:")).toEqual([]);
+  });
+
+  it("sends it again unchanged once the cause is gone", async () => {
+    const { api, stream } = await refusedBillWithPenalty();
+    await api.updateStream({ streamId: stream.id, active: true });
+    await press("Retry");
+    await screen.findByText("All synced");
+    expect((await api.listBills({})).items).toMatchObject([{ balanceCents: 17_000 }]);
+  });
+
+  it("says what else a discard takes with it", async () => {
+    await refusedBillWithPenalty();
+    await act(async () => fireEvent.press(screen.getAllByRole("button", { name: "Discard" })[0]));
+    await screen.findByText(/with 1 item that depends on it/);
+    await press("Discard for good");
+    await screen.findByText("All synced");
+    expect(await storedKeys("queue:")).toEqual([]);
+  });
+});
+
+describe("one user's queue", () => {
+  it("outlasts a session that ends while offline", async () => {
+    const { standIn, api } = await createMarket();
+    await ready(standIn);
+    await setAirplaneMode(true);
+    await registerPayer("Otieno Odhiambo", "0722000111");
+    standIn.clock.advance(30 * MINUTE_MS);
+    await touch();
+    await screen.findByLabelText("Work email");
+
+    await setAirplaneMode(false);
+    await signIn(COLLECTOR_EMAIL, () => standIn.signInCode(COLLECTOR_EMAIL));
+    await waitFor(async () => expect((await api.listPayers({ q: "Otieno" })).items).toHaveLength(1));
+  });
+
+  it("is neither shown to nor sent by the next user, who is told that it is there", async () => {
+    const { standIn, api } = await createMarket();
+    await ready(standIn);
+    await setAirplaneMode(true);
+    await registerPayer("Otieno Odhiambo", "0722000111");
+    await openProfile();
+    await press("Sign out");
+    await press("Sign out anyway");
+    await screen.findByLabelText("Work email");
+    expect(await storedKeys("cache:")).toEqual([]);
+    expect(await storedKeys("queue:")).toHaveLength(1);
+
+    await setAirplaneMode(false);
+    await signIn(OFFICIAL_EMAIL, () => standIn.signInCode(OFFICIAL_EMAIL));
+    await screen.findByText(/^Another user has 1 unsynced item/);
+    await open("SearchPayer");
+    await screen.findByText("Wanjiku Kamau");
+    expect(screen.queryByText("Otieno Odhiambo")).toBeNull();
+    expect(standIn.calls.filter(({ name }) => name === "sync")).toEqual([]);
+
+    await switchUser(standIn, COLLECTOR_EMAIL);
+    await waitFor(async () =>
+      expect((await api.listPayers({ q: "Otieno" })).items).toMatchObject([
+        { createdBy: standIn.collector.id },
+      ]),
+    );
+  });
+
+  it("is not sent to another server", async () => {
+    const { standIn } = await createMarket();
+    await ready(standIn);
+    await setAirplaneMode(true);
+    await registerPayer("Otieno Odhiambo", "0722000111");
+    screen.unmount();
+    await setAirplaneMode(false);
+    await renderApp(standIn, "https://training.county.example");
+    await signIn(COLLECTOR_EMAIL, () => standIn.signInCode(COLLECTOR_EMAIL));
+    await openProfile();
+    await expectText("queue-count", "0");
+    expect(standIn.calls.filter(({ name }) => name === "sync")).toEqual([]);
+  });
+});
+
+it("fails a save visibly when storage is full, and keeps the form", async () => {
+  const { standIn, api } = await createMarket();
+  await ready(standIn);
+  await AsyncStorage.multiRemove(await storedKeys("cache:"));
+  await open("PayerForm");
+  await type("Name", "Otieno Odhiambo");
+  await type("Phone", "0722000111");
+  await fillStorage(() => press("Save"));
+
+  expect(screen.getByText(/^Not saved: the phone's storage is full/)).toBeOnTheScreen();
+  expect(screen.getByLabelText("Name")).toHaveDisplayValue("Otieno Odhiambo");
+  await press("Save");
+  await screen.findByText("Total outstanding");
+  expect((await api.listPayers({ q: "Otieno" })).items).toHaveLength(1);
+});
+
+it("says so when it shows the copy because a call failed, and offers Retry", async () => {
+  const { standIn, addBill } = await createMarket();
+  const { id: billId } = await addBill();
+  await ready(standIn);
+  standIn.failNext(refuse("server_error"), "getBill");
+  await open("BillDetail", { billId });
+  await expectText("balance", "KES 150.00");
+  await press(/Something went wrong on the server/);
+  await waitFor(() => expect(screen.queryByText(/^Showing what is saved/)).toBeNull());
+});
+
+it("gives up on a call after 15 s, and offers Retry", async () => {
+  const { standIn } = await createMarket();
+  let stalled = true;
+  const fetch = (_url, { signal }) =>
+    new Promise<Response>((_resolve, reject) => signal.addEventListener("abort", reject));
+  const connect = (options) => {
+    const [api, silent] = [standIn.connect(options), createHttpApi({ ...options, baseUrl: "", fetch })];
+    return { ...api, listZones: (...call) => (stalled ? silent : api).listZones(...call) };
+  };
+  await renderApp({ connect, clock: standIn.clock });
+  await signIn(OFFICIAL_EMAIL, () => standIn.signInCode(OFFICIAL_EMAIL));
+
+  jest.useFakeTimers();
+  try {
+    await open("Zones");
+    await act(() => jest.advanceTimersByTimeAsync(CALL_TIMEOUT_MS - 1));
+    expect(screen.getByText("Loading…")).toBeOnTheScreen();
+    await act(() => jest.advanceTimersByTimeAsync(100));
+    expect(screen.getByText("The server took too long to answer. Try again.")).toBeOnTheScreen();
+  } finally {
+    jest.useRealTimers();
+  }
+  stalled = false;
+  await press("Retry");
+  expect(await screen.findByText("Ngara")).toBeOnTheScreen();
+});
