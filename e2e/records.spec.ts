@@ -1,6 +1,7 @@
 import { addDays, nairobiDay } from "@county-revenue/core";
 import type { Page } from "@playwright/test";
 import { COLLECTOR, type Demo, expect, OFFICIAL, openApp, signIn, test } from "./support";
+import { expectAccessible } from "./support/axe";
 
 // Screens under the top one stay in the page, hidden.
 const text = (page: Page, words: string | RegExp) =>
@@ -114,7 +115,7 @@ test("7. Waiver is official-only", async ({ page, demo }) => {
   await press(page, /No permit shown/);
   await expect(text(page, "Imposed by")).toBeVisible();
   await expect(page.getByRole("button", { name: "Waive" })).toHaveCount(0);
-  await page.keyboard.press("Escape");
+  await press(page, "Close");
 
   await backToProfile(page);
   await press(page, "Sign out");
@@ -189,4 +190,47 @@ test("work whose replies were lost is applied once, after a reload and a new sig
   expect((await official.api.listPayers({ q: "Otieno" })).items).toMatchObject([
     { outstandingCents: 15_000 },
   ]);
+});
+
+test("the record, admin and profile screens pass an accessibility check", async ({ page, demo }) => {
+  const { api, stream, addBill } = await setUpMarket(demo);
+  await api.createPenaltyRule({ streamId: stream.id, kind: "flat", value: 5000, graceDays: 0 });
+  await addBill(-3);
+  await openApp(page, demo);
+
+  async function visit(name: string | RegExp, shows: string | RegExp) {
+    await press(page, name);
+    await expect(text(page, shows).first()).toBeVisible();
+    await expectAccessible(page);
+  }
+
+  await visit("Search", "Wanjiku Kamau");
+  await visit(/Wanjiku Kamau/, "Overdue bills");
+  await visit("Edit", "Edit payer");
+  await press(page, "Back");
+  await visit("New Bill", "Due date");
+  await press(page, "Back");
+  await visit(/^Market stall/, "Proposed late penalty");
+  await visit("Add Penalty", "New balance");
+  await press(page, "Back");
+  await backToProfile(page);
+  await expectAccessible(page);
+  await page.getByRole("tab", { name: "Home" }).click();
+  await visit(/^Overdue bills/, "Wanjiku Kamau");
+  await press(page, "Back");
+
+  await page.getByRole("tab", { name: "Admin" }).click();
+  await expectAccessible(page);
+  for (const [row, shows, add] of [
+    [/^Revenue streams/, "Market stall", "Add stream"],
+    [/^Penalty rules/, "No grace period", "Add rule"],
+    [/^Users/, "Amina Hassan", "Add user"],
+    [/^Zones/, "Add zone", "Add zone"],
+  ] as const) {
+    await visit(row, shows);
+    await visit(add, "Save");
+    await press(page, "Close");
+    await press(page, "Back");
+  }
+  await visit(/^Audit log/, "Bill · create");
 });

@@ -22,7 +22,8 @@ export function AuditLogScreen(): ReactNode {
         list={useAdminList("listAuditEntries")}
         keyOf={(entry) => entry.id}
         renderItem={({ action, detail, actorName, at }) => (
-          <View style={styles.entry}>
+          // Focusable, or a keyboard could not scroll a list that has no buttons.
+          <View accessible tabIndex={0} style={styles.entry}>
             <Text variant="strong">{inWords(action)}</Text>
             {detail ? <Text selectable>{detail}</Text> : null}
             <Text variant="small" tone="neutral">

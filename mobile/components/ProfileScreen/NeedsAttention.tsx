@@ -7,16 +7,26 @@ import type { ProfileController } from "@/lib/hooks/useProfileController";
 import type { Entry } from "@/lib/offline/changes";
 import { useStyles } from "./style";
 
-function describe(entry: Entry): string[] {
+function describe(entry: Entry): [who: string, what: string] {
   switch (entry.type) {
     case "payer.create":
     case "payer.update":
       return [entry.record.name, formatPhone(entry.record.phone)];
     case "bill.create":
-      return [entry.record.payerName, entry.record.reference, formatKes(entry.record.amountCents)];
+      return [entry.record.payerName, `${entry.record.reference} · ${formatKes(entry.record.amountCents)}`];
     case "penalty.create":
-      return [entry.bill.payerName, entry.bill.reference, formatKes(entry.record.amountCents)];
+      return [entry.bill.payerName, `${entry.bill.reference} · ${formatKes(entry.record.amountCents)}`];
   }
+}
+
+function Subject({ entry }: { entry: Entry }): ReactNode {
+  const [who, what] = describe(entry);
+  return (
+    <>
+      <Text variant="strong">{who}</Text>
+      <Text>{what}</Text>
+    </>
+  );
 }
 
 export function NeedsAttention({ page }: { page: ProfileController }): ReactNode {
@@ -31,7 +41,7 @@ export function NeedsAttention({ page }: { page: ProfileController }): ReactNode
             <Text variant="caption" tone="neutral">
               {`${t(`sync.types.${entry.type}`)} · ${formatDateTime(entry.savedAt)}`}
             </Text>
-            <Text variant="strong">{describe(entry).join(" · ")}</Text>
+            <Subject entry={entry} />
             <Text tone={entry.refusal ? "bad" : "neutral"}>
               {entry.refusal?.message ?? t("sync.dependant")}
             </Text>

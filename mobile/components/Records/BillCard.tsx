@@ -22,7 +22,9 @@ export function BillCard({ bill, showPayer }: { bill: Bill; showPayer?: boolean 
     >
       <Row style={styles.top}>
         <Column gap={2} style={styles.fill}>
-          <Text variant="strong">{showPayer ? bill.payerName : bill.streamName}</Text>
+          <Text variant="strong" numberOfLines={2}>
+            {showPayer ? bill.payerName : bill.streamName}
+          </Text>
           <Text variant="small" tone="neutral">
             {subject}
           </Text>

@@ -8,6 +8,7 @@ import {
   Column,
   EmptyState,
   PagedList,
+  Row,
   Screen,
   SearchField,
   StatusPill,
@@ -35,19 +36,25 @@ function PayerRow({ payer, onPress }: { payer: Match; onPress: () => void }): Re
   return (
     <Touchable onPress={onPress} style={styles.payer}>
       <Avatar name={payer.name} />
-      <Column gap={4} style={styles.fill}>
-        <Text variant="strong">{payer.name}</Text>
-        <Text variant="small" tone="neutral">
-          {formatPhone(payer.phone)}
-        </Text>
+      <Column gap={6} style={styles.fill}>
+        <Row>
+          <Column gap={2} style={styles.fill}>
+            <Text variant="strong" numberOfLines={2}>
+              {payer.name}
+            </Text>
+            <Text variant="small" tone="neutral">
+              {formatPhone(payer.phone)}
+            </Text>
+          </Column>
+          <Column gap={4} style={styles.owing}>
+            <Text variant="amount" tone={payer.outstandingCents > 0 ? undefined : "neutral"}>
+              {formatKes(payer.outstandingCents)}
+            </Text>
+            {payer.overdue && <StatusPill tone="bad" label={t("payers.overdue")} />}
+          </Column>
+        </Row>
         {payer.matchedReference && <ReferencePill {...payer.matchedReference} />}
         <SyncPill recordId={payer.id} />
-      </Column>
-      <Column gap={4} style={styles.owing}>
-        <Text variant="amount" tone={payer.outstandingCents > 0 ? undefined : "neutral"}>
-          {formatKes(payer.outstandingCents)}
-        </Text>
-        {payer.overdue && <StatusPill tone="bad" label={t("payers.overdue")} />}
       </Column>
     </Touchable>
   );

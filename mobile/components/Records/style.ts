@@ -10,6 +10,6 @@ export const useStyles = makeStyles(() => ({
     gap: space.gap,
     paddingVertical: space.gap,
   },
-  owing: { maxWidth: "45%", alignItems: "flex-end" },
+  owing: { maxWidth: "55%", alignItems: "flex-end" },
   form: { gap: 20 },
 }));

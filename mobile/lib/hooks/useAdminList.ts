@@ -1,4 +1,4 @@
-import type { Output, Page } from "@county-revenue/core";
+import type { Api, Output, Page } from "@county-revenue/core";
 
 import { useApi } from "@/context/SessionContext";
 import { queryKey } from "@/lib/queries";
@@ -7,9 +7,9 @@ import { usePagedQuery, type Paged } from "./usePagedQuery";
 type ListName = "listStreams" | "listPenaltyRules" | "listZones" | "listUsers" | "listAuditEntries";
 
 export function useAdminList<Name extends ListName>(name: Name): Paged<Output<Name>["items"][number]> {
-  const api = useApi();
+  const read: Api[ListName] = useApi()[name];
   return usePagedQuery({
     queryKey: queryKey<ListName>(name, {}),
-    fetchPage: (cursor) => api[name as ListName]({ cursor }) as Promise<Page<Output<Name>["items"][number]>>,
+    fetchPage: (cursor) => read({ cursor }) as Promise<Page<Output<Name>["items"][number]>>,
   });
 }

@@ -1,5 +1,5 @@
 export const sync = {
-  savedOnPhone: "Saved on this phone. It will sync by itself.",
+  savedOnPhone: "Saved on this phone",
   merged: "This payer was already registered.",
   storageFull: "Not saved: the phone's storage is full. Free some space, then save again.",
   needsAttention: "Needs attention",
@@ -8,7 +8,7 @@ export const sync = {
   heldNotice: "The server did not accept this. It is kept on your phone until you fix or discard it.",
   waitsForSync: "Available once this has synced.",
   fromCopy: "Showing what is saved on this phone.",
-  fromCopyAt: "Showing what is saved on this phone, downloaded {{at}}.",
+  fromCopyAt: "This phone's copy, from {{at}}",
   foreign_one: "Another user has {{count}} unsynced item on this phone. It syncs when they sign in.",
   foreign_other:
     "Another user has {{count}} unsynced items on this phone. They sync when that user signs in.",
