@@ -1,0 +1,95 @@
+import { DAY_MS, PROMPT_TIMEOUT_MS, sumOf } from "@county-revenue/core";
+import { eq, sql } from "drizzle-orm";
+import { expect } from "vitest";
+import { queryRows } from "@/lib/db/database";
+import { auditEntries, bills, payments } from "@/lib/db/schema";
+import { brokenRules } from "@/test/books";
+import { importStatement } from "./actions";
+import type { World } from "./world";
+
+interface Money {
+  code: string | null;
+  amountCents: number;
+}
+
+const total = (money: readonly Money[]) => sumOf(money, ({ amountCents }) => amountCents);
+const entry = ({ code, amountCents }: Money) => `${code} ${amountCents}`;
+
+/** Receipts, money held for review, and held money that an official has set aside to refund. */
+function moneyOnBooks({ county }: World) {
+  return queryRows<Money & { receipted: boolean }>(
+    county.db,
+    sql`
+      select transaction_code as code, receipts.amount_cents as "amountCents", true as receipted
+      from receipts join payments on payments.id = payment_id
+      union all
+      select transaction_code, amount_cents, false from review_items
+      where kind in ('unmatched', 'amount_mismatch') and (resolved_at is null or outcome = 'refund_due')`,
+  );
+}
+
+export async function checkAfterStep(world: World) {
+  const { county, network, errors, denied } = world;
+  expect(errors, "the server logs no error").toEqual([]);
+  expect(await brokenRules(county.db)).toEqual([]);
+  expect(new Set(network.pushes).size, "at most one push for each payment").toBe(network.pushes.length);
+
+  const debits = network.mpesa.debits();
+  const booked = await moneyOnBooks(world);
+  const coded = booked.filter(({ code }) => code !== null);
+  const codes = new Set(coded.map(({ code }) => code));
+  const real = new Set(debits.map(entry));
+  expect(
+    coded.map(entry).filter((money) => !real.has(money)),
+    "only real debits are booked",
+  ).toEqual([]);
+  expect(codes.size, "no debit is booked twice").toBe(coded.length);
+  expect(total(booked), "no more is booked than was debited").toBeLessThanOrEqual(total(debits));
+  const dropped = [...network.heard].filter((code) => !codes.has(code) && !denied.has(code));
+  expect(dropped, "a debit that the server acknowledged is receipted or held").toEqual([]);
+}
+
+/** The network heals. What is held arrives, the sweeper runs, and collectors verify what is still unknown. */
+async function settleDown(world: World) {
+  const { county, network } = world;
+  network.plan.query = "answered";
+  await network.deliverAll();
+  await world.wait(PROMPT_TIMEOUT_MS);
+  await world.wait(DAY_MS);
+  const unknown = await county.db
+    .selectDistinct({ bill: bills.number })
+    .from(payments)
+    .innerJoin(bills, eq(bills.id, payments.billId))
+    .where(eq(payments.status, "timeout"));
+  for (const target of unknown) await county.collector.api.verifyPayment(target);
+  await checkAfterStep(world);
+
+  const paidRequests = new Set(network.mpesa.debits().map(({ requestId }) => requestId ?? undefined));
+  const missed = (await county.db.select().from(payments)).filter(
+    ({ gatewayRequestId, status, doubtful }) =>
+      gatewayRequestId && paidRequests.has(gatewayRequestId) && status !== "success" && !doubtful,
+  );
+  expect(missed, "a debit that the server could ask about is receipted or held").toEqual([]);
+}
+
+export async function checkAtEnd(world: World) {
+  const { county, network } = world;
+  await settleDown(world);
+
+  const result = await importStatement(world);
+  await checkAfterStep(world);
+  const debits = network.mpesa.debits();
+  const booked = await moneyOnBooks(world);
+  expect(booked.map(entry).sort(), "debits = receipts + held money").toEqual(debits.map(entry).sort());
+  if (!result) return;
+  expect(result.statementCents).toBe(total(debits));
+  expect(result.differenceCents, "the difference is the money with no receipt").toBe(
+    total(booked.filter(({ receipted }) => !receipted)),
+  );
+
+  const entries = () => county.db.$count(auditEntries, sql`action not like 'statement.%'`);
+  const before = await entries();
+  await importStatement(world);
+  expect(await entries(), "a second import changes nothing").toBe(before);
+  expect((await moneyOnBooks(world)).length).toBe(booked.length);
+}
