@@ -211,6 +211,7 @@ CREATE TABLE "payments" (
 	"settled_at" timestamp (3) with time zone,
 	"prompt_account" text,
 	"callback_secret_hash" text,
+	"prompted_cents" bigint,
 	"gateway_request_id" text,
 	"next_query_at" timestamp (3) with time zone,
 	"doubtful" boolean DEFAULT false NOT NULL,

@@ -85,7 +85,13 @@ export async function creditPrompt(
   const payment = onlyRow(
     await tx.db
       .update(payments)
-      .set({ ...success, declineKind: null, failureReason: null, nextQueryAt: null })
+      .set({
+        ...success,
+        promptedCents: prompt.amountCents,
+        declineKind: null,
+        failureReason: null,
+        nextQueryAt: null,
+      })
       .where(and(eq(payments.id, prompt.id), inArray(payments.status, [...statusesBefore("success")])))
       .returning(),
   );

@@ -66,3 +66,30 @@ it(
     );
   },
 );
+
+it("knows a repeated request after an official settled its prompt with another amount", async () => {
+  const world = await createWorld();
+  await perform(world, {
+    kind: "prompt",
+    slot: 0,
+    phone: 0,
+    percent: 100,
+    confirmUnknown: false,
+    doubleTap: false,
+    push: "amountChanged",
+    query: "answered",
+    payer: { answer: "pay", callback: "sent", notice: "lost" },
+  });
+  await perform(world, { kind: "resolve", which: 0, slot: 0, outcome: "assigned" });
+
+  const [request] = world.requests;
+  const { api } = world.county.collector;
+  expect(await api.createPayment(request)).toMatchObject({
+    id: request.id,
+    status: "success",
+    amountCents: 16_200,
+  });
+  await expect(api.createPayment({ ...request, amountCents: 16_200 })).rejects.toMatchObject({
+    code: "id_reused",
+  });
+});

@@ -34,6 +34,8 @@ export const payments = pgTable(
 
     promptAccount: text().unique("payments_prompt_account"),
     callbackSecretHash: text().unique("payments_callback_secret"),
+    /** What a settled prompt had asked for. An official may settle it with another amount that arrived. */
+    promptedCents: cents(),
     gatewayRequestId: text(),
     nextQueryAt: instant(),
     /** A success that did not add up was reported, so no query or later decline may decide it. */
