@@ -78,6 +78,11 @@ describe("a file is refused", () => {
     ["with a negative amount", withAmount("-5.00"), /^Row 8: Paid In/],
     ["with an unquoted thousands comma", CLEAN.replace('"2,560.00"', "2,560.00"), /^Row 8: .*separator/],
     ["with a stray comma", CLEAN.replace("Pay Bill Charge", "Pay Bill, Charge"), /^Row 7: .*separator/],
+    [
+      "with an unknown status",
+      CLEAN.replace("Declined", "Success"),
+      /^Row 9: Transaction Status is "Success"/,
+    ],
     ["with a mangled code", CLEAN.replace("UKI6R2D8LA", "1.2E+10"), /^Row 8: Receipt No. is "1.2E\+10"/],
     ["with a month-first date", withTime("11/18/2026 15:10"), /^Row 8: .*day first/],
     ["with a date and no time", withTime("18/11/2026"), /^Row 8: Completion Time/],

@@ -1,16 +1,7 @@
-import { addMilliseconds, DAY_MS, formatKes, matchKey, SECOND_MS } from "@county-revenue/core";
-import { storableText } from "@/lib/gateways/mpesa/inbound";
-import { findTimes, readAmount, readCode, readTime, type WrittenTime } from "./cells";
+import { addMilliseconds, DAY_MS, formatKes, SECOND_MS } from "@county-revenue/core";
+import { findTimes, type WrittenTime } from "./cells";
 import { findDelimiter, type Header, quoted, readHeader, refuseRow, type Row, rowsOf } from "./table";
-
-/** A completed payment into the Paybill. */
-export interface PaidRow {
-  row: number;
-  code: string;
-  amountCents: number;
-  time: WrittenTime;
-  account: string;
-}
+import { MONTH_FIRST_ADVICE, type PaidRow, readTransaction, type Transaction } from "./transaction";
 
 /** `to` is the last instant inside it. */
 export interface Period {
@@ -28,8 +19,6 @@ export interface Statement {
   /** The part of the period in which any payment must have a row. */
   covered: Period | null;
 }
-
-const MONTH_FIRST_ADVICE = "Times must be day first, as 18-11-2026 14:05:27, or year first.";
 
 export function refuseMonthFirst(row: number): Error {
   return refuseRow(row, `the date seems to be month first. ${MONTH_FIRST_ADVICE}`);
@@ -62,50 +51,6 @@ function readTitle({ number, cells }: Row, shortCode: string): Period | null {
   return { from: from.at, to: endOf(to) };
 }
 
-/** "other" is a title, total or footer: no transaction at all. */
-function readTransaction(
-  { number, cells }: Row,
-  { positions, width }: Header,
-): PaidRow | WrittenTime | "skip" | "other" {
-  const cell = (column: keyof Header["positions"]): string => cells[positions[column]] ?? "";
-  const refuse = (cause: string): Error => refuseRow(number, cause);
-  const code = readCode(cell("code"));
-  const time = readTime(cell("time"));
-  const status = matchKey(cell("status"));
-
-  if (cells.some((text) => /[\r\n]/.test(text) && /completed/i.test(text))) {
-    throw refuse("a quotation mark is not closed, so the row runs into the next.");
-  }
-  if (status === "") {
-    if (time && (code ?? cell("paidIn"))) throw refuse("the Transaction Status is empty.");
-    return "other";
-  }
-  const isShifted =
-    cells.length > width && status !== "completed" && cells.map(matchKey).includes("completed");
-  if (isShifted || cells.slice(width).some(Boolean))
-    throw refuse("it has more cells than the header, so a separator is astray.");
-  if (status !== "completed") return time ?? (code ? "skip" : "other");
-
-  const amountCents = readAmount(cell("paidIn"));
-  if (amountCents === null) {
-    throw refuse(`Paid In is ${quoted(cell("paidIn"))}. Write it like 1234.00 or 1,234.00.`);
-  }
-  if (amountCents === 0) return time ?? "skip";
-  if (cells.length === positions.paidIn + 1 && cells.length < width) throw refuse("it is cut short.");
-  if (/[1-9]/.test(cell("withdrawn")) || (cells.length > width && cell("withdrawn") !== "")) {
-    throw refuse("it has both a Paid In and a Withdrawn amount, so a separator is astray.");
-  }
-  if (!code) {
-    throw refuse(
-      `Receipt No. is ${quoted(cell("code"))}, which is no M-Pesa code. Download the statement again.`,
-    );
-  }
-  if (!time || time.precisionMs === DAY_MS) {
-    throw refuse(`Completion Time is ${quoted(cell("time"))}. ${MONTH_FIRST_ADVICE}`);
-  }
-  return { row: number, code, amountCents, time, account: storableText(cell("account").replace(/^'/, "")) };
-}
-
 /** A spreadsheet can turn 05-11 into 11/05, which still reads as a date, but as one that does not fit. */
 function checkDayFirst({ row, time }: PaidRow, plausible: Period): void {
   const { at, ifMonthFirst } = time;
@@ -127,8 +72,8 @@ export async function readStatement(
   let skipped = 0;
 
   for await (const row of rowsOf(file, findDelimiter(file))) {
-    const entry: ReturnType<typeof readTransaction> = header ? readTransaction(row, header) : "other";
-    if (entry === "other") {
+    const transaction: Transaction | null = header && readTransaction(row, header);
+    if (!transaction) {
       header = readHeader(row) ?? header;
       const period = readTitle(row, county.shortCode);
       if (period && titled && JSON.stringify(period) !== JSON.stringify(titled)) {
@@ -137,12 +82,10 @@ export async function readStatement(
       titled ??= period;
       continue;
     }
-    if (entry !== "skip") {
-      const time = "time" in entry ? entry.time : entry;
-      if (!earliest || time.at < earliest.at) earliest = time;
-      if (!latest || time.at > latest.at) latest = time;
-    }
-    if (entry === "skip" || !("code" in entry)) {
+    const { time, paid: entry } = transaction;
+    if (time && (!earliest || time.at < earliest.at)) earliest = time;
+    if (time && (!latest || time.at > latest.at)) latest = time;
+    if (!entry) {
       skipped++;
       continue;
     }

@@ -16,7 +16,8 @@ import { questionReceipt } from "@/lib/review/held";
 import type { StaffServices } from "@/lib/runtime/services";
 import { findHeld, findReceipted, type Held, inBatches, type Receipted, recordShown } from "./books";
 import { closeShownItems, findMissing } from "./missing";
-import { type PaidRow, readStatement, refuseMonthFirst } from "./read";
+import { readStatement, refuseMonthFirst } from "./read";
+import type { PaidRow } from "./transaction";
 
 export const MAX_FINDINGS = 200;
 

@@ -1,0 +1,72 @@
+import { DAY_MS, matchKey } from "@county-revenue/core";
+import { storableText } from "@/lib/gateways/mpesa/inbound";
+import { readAmount, readCode, readTime, type WrittenTime } from "./cells";
+import { type Header, quoted, refuseRow, type Row } from "./table";
+
+/** A completed payment into the Paybill. */
+export interface PaidRow {
+  row: number;
+  code: string;
+  amountCents: number;
+  time: WrittenTime;
+  account: string;
+}
+
+export interface Transaction {
+  time: WrittenTime | null;
+  /** Null for a charge, a withdrawal, or a payment that did not complete. */
+  paid: PaidRow | null;
+}
+
+const NOT_COMPLETED =
+  /declin|fail|cancel|expir|reject|revers|pending|initiat|authori|process|progress|timed?out|(in|not)complet/;
+export const MONTH_FIRST_ADVICE = "Times must be day first, as 18-11-2026 14:05:27, or year first.";
+
+/** Null for a title, a total or a footer. */
+export function readTransaction({ number, cells }: Row, { positions, width }: Header): Transaction | null {
+  const cell = (column: keyof Header["positions"]): string => cells[positions[column]] ?? "";
+  const refuse = (cause: string): Error => refuseRow(number, cause);
+  const code = readCode(cell("code"));
+  const time = readTime(cell("time"));
+  const status = matchKey(cell("status"));
+
+  if (cells.some((text) => /[\r\n]/.test(text) && /completed/i.test(text))) {
+    throw refuse("a quotation mark is not closed, so the row runs into the next.");
+  }
+  if (status === "") {
+    if (time && (code ?? cell("paidIn"))) throw refuse("the Transaction Status is empty.");
+    return null;
+  }
+  const isShifted =
+    cells.length > width && status !== "completed" && cells.map(matchKey).includes("completed");
+  if (isShifted || cells.slice(width).some(Boolean))
+    throw refuse("it has more cells than the header, so a separator is astray.");
+  if (status !== "completed") {
+    if (time && readAmount(cell("paidIn")) !== 0 && !NOT_COMPLETED.test(status)) {
+      throw refuse(
+        `Transaction Status is ${quoted(cell("status"))}, which does not say whether money came in.`,
+      );
+    }
+    return time || code ? { time, paid: null } : null;
+  }
+
+  const amountCents = readAmount(cell("paidIn"));
+  if (amountCents === null) {
+    throw refuse(`Paid In is ${quoted(cell("paidIn"))}. Write it like 1234.00 or 1,234.00.`);
+  }
+  if (amountCents === 0) return { time, paid: null };
+  if (cells.length === positions.paidIn + 1 && cells.length < width) throw refuse("it is cut short.");
+  if (/[1-9]/.test(cell("withdrawn")) || (cells.length > width && cell("withdrawn") !== "")) {
+    throw refuse("it has both a Paid In and a Withdrawn amount, so a separator is astray.");
+  }
+  if (!code) {
+    throw refuse(
+      `Receipt No. is ${quoted(cell("code"))}, which is no M-Pesa code. Download the statement again.`,
+    );
+  }
+  if (!time || time.precisionMs === DAY_MS) {
+    throw refuse(`Completion Time is ${quoted(cell("time"))}. ${MONTH_FIRST_ADVICE}`);
+  }
+  const account = storableText(cell("account").replace(/^'/, ""));
+  return { time, paid: { row: number, code, amountCents, time, account } };
+}
