@@ -233,3 +233,13 @@ test("registers a Paybill URL whose validation requests cannot pass for payments
     "Invalid ConfirmationURL",
   );
 });
+
+test("a check notices a wrong passkey, and an M-Pesa that is down while a token is stored", async () => {
+  const county = await startCounty();
+  await county.services.mpesa.checkCredentials();
+  const mistyped = anotherProcess(county, { settings: { ...MPESA_SETTINGS, passkey: "wrong" } });
+  await expect(mistyped.checkCredentials()).rejects.toThrow("short code or passkey");
+  intercept(county, { query: silence });
+  await expect(county.services.mpesa.checkCredentials()).rejects.toThrow("did not answer");
+  expect(county.mpesa.prompts()).toEqual([]);
+});

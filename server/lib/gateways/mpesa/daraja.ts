@@ -11,7 +11,15 @@ import {
   requestPassword,
   toTimestamp,
 } from "./protocol";
-import { isStaleToken, judgePushReply, judgeQueryReply, readReply, type Reply, UNKNOWN } from "./replies";
+import {
+  isStaleToken,
+  isWrongSignature,
+  judgePushReply,
+  judgeQueryReply,
+  readReply,
+  type Reply,
+  UNKNOWN,
+} from "./replies";
 import { declined } from "./results";
 import { type AccessToken, createSharedToken, TOKEN_TIMEOUT_MS } from "./sharedToken";
 
@@ -166,7 +174,13 @@ export function createDaraja({ settings, db, clock, log, fetch: send = fetch }: 
     },
 
     async checkCredentials() {
-      await accessToken();
+      // A stored token proves nothing about today. A query about no payment tries it, and the passkey too.
+      const fields = { ...signature(), CheckoutRequestID: "ws_CO_0" };
+      const exchange = await post(DARAJA_PATHS.query, fields, QUERY_TIMEOUT_MS);
+      if ("failure" in exchange) throw exchange.error;
+      if (isWrongSignature(exchange.reply)) {
+        throw new Error(`M-Pesa refused the short code or passkey (${describeReply(exchange.reply)}).`);
+      }
     },
   };
 }

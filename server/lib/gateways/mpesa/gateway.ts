@@ -47,6 +47,6 @@ export interface MpesaGateway {
   query(requestId: string): Promise<QueryResult>;
   /** Throws with M-Pesa's reason if it refuses. */
   registerPaybillUrl(confirmationUrl: string): Promise<void>;
-  /** Throws with the reason if no access token can be had. */
+  /** Throws with the reason if M-Pesa cannot be reached or refuses the credentials. Sends no prompt. */
   checkCredentials(): Promise<void>;
 }

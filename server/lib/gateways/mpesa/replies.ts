@@ -36,6 +36,11 @@ export function isStaleToken(reply: Reply): boolean {
   return STALE_TOKEN_CODES.includes(reply.errorCode);
 }
 
+/** The short code or the passkey is wrong. */
+export function isWrongSignature({ errorCode, errorMessage }: Reply): boolean {
+  return errorCode === OVERLOADED_CODE && /merchant|credentials|password/i.test(errorMessage);
+}
+
 function isThrottled(reply: Reply): boolean {
   return reply.status === 429 || THROTTLE_CODES.includes(reply.errorCode);
 }
@@ -49,10 +54,9 @@ export function judgePushReply(reply: Reply): PushResult {
     return responseCode === STILL_PENDING ? UNKNOWN : declinedInWords(reply.ResponseDescription);
   }
   if (isStaleToken(reply) || isThrottled(reply)) return declined("not_sent");
-  if (errorCode === OVERLOADED_CODE) {
-    if (/lock subscriber/i.test(errorMessage)) return declined("phone_busy");
-    return /merchant|credentials|password/i.test(errorMessage) ? declined("county_setup") : UNKNOWN;
-  }
+  if (isWrongSignature(reply)) return declined("county_setup");
+  if (errorCode === OVERLOADED_CODE)
+    return /lock subscriber/i.test(errorMessage) ? declined("phone_busy") : UNKNOWN;
   if (errorCode === BAD_FIELD) {
     if (/phone|PartyA|msisdn/i.test(errorMessage)) return declined("invalid_phone");
     return /amount/i.test(errorMessage) ? declinedInWords(errorMessage) : declined("county_setup");
