@@ -1,9 +1,9 @@
 import { SECOND_MS } from "@county-revenue/core";
 import { createTransport } from "nodemailer";
+import { isLoopback } from "@/lib/runtime/settings";
 import type { CheckedMessageGateway } from "./messages";
 
 const TIMEOUT_MS = 10 * SECOND_MS;
-const LOOPBACK_HOST = /^(localhost|127(\.\d+){3}|\[::1\])$/;
 
 interface SmtpFailure {
   code?: string;
@@ -40,7 +40,7 @@ function withDefaults(smtpUrl: string, timeoutMs: number): string {
     greetingTimeout: timeoutMs,
     socketTimeout: timeoutMs,
     // A password must not cross a network in the clear.
-    requireTLS: url.password !== "" && !LOOPBACK_HOST.test(url.hostname),
+    requireTLS: url.password !== "" && !isLoopback(url.hostname),
   };
   for (const [name, value] of Object.entries(defaults)) {
     if (!url.searchParams.has(name)) url.searchParams.set(name, String(value));
