@@ -6,7 +6,7 @@ import { defineConfig, globalIgnores } from "eslint/config";
 import globals from "globals";
 import tseslint from "typescript-eslint";
 
-const tests = ["**/*.test.{ts,tsx}", "**/test/**", "e2e/**"];
+const tests = ["**/*.test.{ts,tsx}", "**/test/**", "contract/**", "e2e/**"];
 
 const forbidImports = (group, message) => ({
   "no-restricted-imports": ["error", { patterns: [{ group, message }] }],
@@ -61,6 +61,20 @@ export default defineConfig(
       ["**/server/**", "@county-revenue/server"],
       "The app shares only core with the server.",
     ),
+  },
+  {
+    files: ["mobile/**"],
+    ignores: tests,
+    rules: {
+      "@typescript-eslint/no-restricted-imports": [
+        "error",
+        {
+          patterns: [
+            { group: ["**/standIn", "**/standIn/*"], message: "The stand-in is for tests, and never ships." },
+          ],
+        },
+      ],
+    },
   },
   {
     files: ["server/**"],

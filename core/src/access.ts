@@ -1,5 +1,5 @@
 import { HOUR_MS, MINUTE_MS } from "./clock";
-import { refuse } from "./refusals";
+import { ApiError, refuse } from "./refusals";
 
 export const ROLES = ["collector", "official"] as const;
 export type Role = (typeof ROLES)[number];
@@ -23,6 +23,12 @@ export function hasSessionEnded(session: { startedAt: Date; lastActiveAt: Date }
     now.getTime() - session.startedAt.getTime() >= SESSION_LIFETIME_MS ||
     now.getTime() - session.lastActiveAt.getTime() >= SESSION_IDLE_MS
   );
+}
+
+/** A 401 where sign-in gives 403, so that the app returns to Sign-in and keeps its queue. */
+export function disabledDuringSession(): ApiError {
+  const { code, message } = refuse("account_disabled");
+  return new ApiError(401, code, message);
 }
 
 export function holdsZone(actor: Actor, zoneId: string): boolean {

@@ -53,3 +53,9 @@ export function refundDue(bill: BillLedger, alreadyRefundedCents = 0): number {
   const excess = -billBalance(bill) - alreadyRefundedCents;
   return excess >= CENTS_PER_SHILLING ? excess : 0;
 }
+
+export function describeRefundDue(bill: BillLedger & { number: string }, amountCents: number): string {
+  return bill.cancelledAt
+    ? `${formatKes(amountCents)} was paid on bill ${bill.number} after it was cancelled.`
+    : `${formatKes(amountCents)} more was paid on bill ${bill.number} than it owes.`;
+}

@@ -1,5 +1,7 @@
+import { nairobiDay } from "../calendar";
 import { MINUTE_MS } from "../clock";
 import { CENTS_PER_SHILLING, formatKes, roundUpToShilling } from "../money";
+import { refuse } from "../refusals";
 
 export const MIN_PROMPT_CENTS = CENTS_PER_SHILLING;
 export const MAX_PROMPT_CENTS = 150_000 * CENTS_PER_SHILLING;
@@ -9,6 +11,12 @@ export const UNSUCCESSFUL_PROMPT_LIMIT = 5;
 export const UNSUCCESSFUL_PROMPT_WINDOW_MS = 10 * MINUTE_MS;
 
 export const RECEIPT_RESENDS_PER_DAY = 3;
+
+/** `sentAt` is the time of each SMS for a receipt, oldest first. The first went by itself, and is no resend. */
+export function assertCanResend(sentAt: readonly (Date | string)[], now: Date): void {
+  const resentToday = sentAt.slice(1).filter((at) => nairobiDay(at) === nairobiDay(now));
+  if (resentToday.length >= RECEIPT_RESENDS_PER_DAY) throw refuse("sms_limit");
+}
 
 /** The most that one prompt may ask for, and the amount that Collect Payment offers. */
 export function largestPrompt(balanceCents: number): number {

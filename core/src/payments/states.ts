@@ -53,6 +53,11 @@ export function isUnresolved(status: PaymentStatus): boolean {
   return canBecome(status, "failed");
 }
 
+/** Whether a poll is answered at once. `seen` is the status that its caller last saw. */
+export function endsPoll(status: PaymentStatus, seen: PaymentStatus | undefined): boolean {
+  return status === "success" || (seen ? status !== seen : !isUnresolved(status));
+}
+
 export function promptExpiry(createdAt: Date | string): Date {
   return addMilliseconds(createdAt, PROMPT_TIMEOUT_MS);
 }

@@ -1,8 +1,8 @@
 import {
   type Actor,
   addMilliseconds,
-  ApiError,
   BACKGROUND_HEADER,
+  disabledDuringSession,
   hasSessionEnded,
   refuse,
   SECOND_MS,
@@ -44,11 +44,7 @@ export async function authenticate({ db, clock }: Services, request: Request): P
   const [session] = await findSession(db).execute({ tokenHash });
   const now = clock.now();
   if (!session || hasSessionEnded(session, now)) throw refuse("session_ended");
-  if (!session.active) {
-    // A 401, so that the app returns to Sign-in and keeps its queue.
-    const { code, message } = refuse("account_disabled");
-    throw new ApiError(401, code, message);
-  }
+  if (!session.active) throw disabledDuringSession();
   const isActivity = request.headers.get(BACKGROUND_HEADER) !== "1";
   if (isActivity && now >= addMilliseconds(session.lastActiveAt, ACTIVITY_RESOLUTION_MS)) {
     await db.update(sessions).set({ lastActiveAt: now }).where(eq(sessions.tokenHash, tokenHash));

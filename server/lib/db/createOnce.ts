@@ -1,19 +1,13 @@
 import { createHash, randomUUID } from "node:crypto";
-import { isRefusal, refuse } from "@county-revenue/core";
+import { isRefusal, refuse, requestFingerprint } from "@county-revenue/core";
 import { and, eq } from "drizzle-orm";
 import type { Db } from "./database";
 import { refuseOnConflict } from "./errors";
 import { clientIds } from "./schema";
 import { transact } from "./transact";
 
-/** The same for the same kind and parsed fields, in any order, and whether a blank one is sent or left out. */
 export function fingerprintOf(kind: string, fields: object): string {
-  const given = Object.entries(fields)
-    .filter(([, value]) => value !== undefined && value !== null)
-    .toSorted(([first], [second]) => (first < second ? -1 : 1));
-  return createHash("sha256")
-    .update(JSON.stringify([kind, given]))
-    .digest("base64url");
+  return createHash("sha256").update(requestFingerprint(kind, fields)).digest("base64url");
 }
 
 /** Whether the id is new. A second request waits here until the first has committed or rolled back. */

@@ -1,7 +1,7 @@
 import {
+  endsPoll,
   holdsZone,
   isLive,
-  isUnresolved,
   LIVE_STATUSES,
   notFound,
   type Output,
@@ -59,8 +59,7 @@ export async function pollPayment(
   services.paymentChanges.once(paymentId, wake);
   try {
     const payment = await readPayment(services, paymentId);
-    const isNews = seen ? payment.status !== seen : !isUnresolved(payment.status);
-    if (isNews || payment.status === "success") return payment;
+    if (endsPoll(payment.status, seen)) return payment;
     await woken;
     return await readPayment(services, paymentId);
   } finally {

@@ -3,11 +3,15 @@ import {
   extractTransactionCode,
   HELD_MONEY_KINDS,
   holdsZone,
-  isUnresolved,
+  mayHavePaid,
+  NOT_FOUND,
   type ParsedInput,
   parseSerialNumber,
   type Verification,
-  verifyMessages,
+  verifiedAsPaid,
+  verifiedAsUnbilled,
+  verifiedAsUnknown,
+  verifiedAsUsed,
 } from "@county-revenue/core";
 import { and, eq, inArray, isNull, type SQL } from "drizzle-orm";
 import { inActorZones } from "@/lib/auth/scope";
@@ -17,33 +21,18 @@ import type { StaffServices } from "@/lib/runtime/services";
 import { askAboutTimeouts } from "./queries";
 import { paymentsOnBill } from "./read";
 import { timeOutPrompts } from "./timeouts";
-import { type PaymentView, selectPayments } from "./views";
-
-const NOT_FOUND: Verification = { found: false, result: "not_found", message: verifyMessages.notFound };
+import { type PaymentView, selectPayments, toPayment } from "./views";
 
 async function findPayment({ db }: StaffServices, condition: SQL): Promise<PaymentView | undefined> {
   const [view] = await selectPayments(db).where(condition);
   return view;
 }
 
-function about({ payment, billNumber, reference, payerName }: PaymentView): Partial<Verification> {
-  return { billId: payment.billId, amountCents: payment.amountCents, billNumber, reference, payerName };
-}
-
 async function found({ db }: StaffServices, view: PaymentView): Promise<Verification> {
   const { payment } = view;
   const bill = onlyRow(await db.select().from(bills).where(eq(bills.id, payment.billId)));
   const at = (payment.paidAt ?? payment.createdAt).toISOString();
-  return {
-    ...about(view),
-    found: true,
-    result: "found",
-    message: verifyMessages.found({ ...view, at, amountCents: payment.amountCents }),
-    at,
-    transactionCode: payment.transactionCode ?? undefined,
-    receiptId: view.receiptId ?? undefined,
-    balanceCents: billBalance(bill),
-  };
+  return verifiedAsPaid(toPayment(view), at, billBalance(bill));
 }
 
 /** The bill's payments, after asking M-Pesa about any that timed out. */
@@ -63,15 +52,10 @@ async function freshPayments(services: StaffServices, billNumber: string | null)
   return paymentsOnBill(services, bill.id);
 }
 
-/** Answers for the latest payment that did or may have moved money, so an old success hides no open question. */
 async function verifyLatest(services: StaffServices, views: PaymentView[]): Promise<Verification> {
-  const latest = views.findLast(
-    ({ payment }) => payment.status === "success" || isUnresolved(payment.status),
-  );
+  const latest = views.findLast(({ payment }) => mayHavePaid(payment));
   if (!latest) return NOT_FOUND;
-  if (latest.payment.status === "success") return found(services, latest);
-  const message = latest.payment.doubtful ? verifyMessages.held : verifyMessages.unknown;
-  return { ...about(latest), found: false, result: "unknown", message };
+  return latest.payment.status === "success" ? found(services, latest) : verifiedAsUnknown(toPayment(latest));
 }
 
 async function verifyUnbilledMoney({ db }: StaffServices, code: string): Promise<Verification | undefined> {
@@ -85,10 +69,7 @@ async function verifyUnbilledMoney({ db }: StaffServices, code: string): Promise
         isNull(reviewItems.resolvedAt),
       ),
     );
-  if (!item) return undefined;
-  const message = item.kind === "refund_due" ? verifyMessages.refundDue : verifyMessages.held;
-  const at = (item.paidAt ?? item.createdAt).toISOString();
-  return { found: false, result: "unknown", message, amountCents: item.amountCents, at };
+  return item && verifiedAsUnbilled(item, (item.paidAt ?? item.createdAt).toISOString());
 }
 
 async function verifyCode(
@@ -106,11 +87,7 @@ async function verifyCode(
     );
     return unbilled ?? verifyLatest(services, uncoded);
   }
-  const used: Verification = {
-    found: false,
-    result: "already_used",
-    message: verifyMessages.alreadyUsed(view.billNumber),
-  };
+  const used = verifiedAsUsed(view.billNumber);
   if (!holdsZone(services.actor, view.zoneId)) return used;
   const answer = await found(services, view);
   return bill && billNumber !== view.billNumber ? { ...answer, ...used } : answer;

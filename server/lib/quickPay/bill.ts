@@ -1,5 +1,5 @@
 import {
-  amountOwed,
+  chooseQuickPayBill,
   holdsZone,
   matchKey,
   nairobiDay,
@@ -53,11 +53,8 @@ export function quickPay(services: StaffServices, request: QuickPayRequest): Pro
       )
       .orderBy(desc(bills.position));
 
-    const unpaid = todays.find((bill) => amountOwed(bill) > 0);
-    if (unpaid)
-      return { outcome: unpaid.id === id ? "created" : "reused", bill: await getBill(tx, unpaid.id) };
-    const paid = request.billAgain ? todays.find((bill) => bill.id === id) : todays[0];
-    if (paid) return { outcome: "already_paid", bill: await getBill(tx, paid.id) };
+    const chosen = chooseQuickPayBill(todays, request);
+    if (chosen) return { outcome: chosen.outcome, bill: await getBill(tx, chosen.bill.id) };
 
     const payerId = await payerWithPhone(tx, request);
     return {

@@ -1,10 +1,4 @@
-import {
-  nairobiDay,
-  type ParsedInput,
-  type Receipt,
-  RECEIPT_RESENDS_PER_DAY,
-  refuse,
-} from "@county-revenue/core";
+import { assertCanResend, type ParsedInput, type Receipt, refuse } from "@county-revenue/core";
 import { eq } from "drizzle-orm";
 import { audit } from "@/lib/audit/record";
 import { brokenConstraint } from "@/lib/db/errors";
@@ -28,10 +22,8 @@ export function resendReceiptSms(
       .orderBy(messages.position);
     if (earlier.some((message) => message.id === id)) return receipt;
 
-    // The first message went by itself, and is not a resend.
-    const today = nairobiDay(tx.clock.now());
-    const resentToday = earlier.slice(1).filter((message) => nairobiDay(message.createdAt) === today);
-    if (resentToday.length >= RECEIPT_RESENDS_PER_DAY) throw refuse("sms_limit");
+    const sentAt = earlier.map((message) => message.createdAt);
+    assertCanResend(sentAt, tx.clock.now());
 
     await queueReceiptSms(tx, receipt, id).catch((error: unknown) => {
       throw brokenConstraint(error) === "messages_pkey" ? refuse("id_reused") : error;

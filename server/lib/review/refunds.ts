@@ -1,4 +1,4 @@
-import { formatKes, refundDue, sumOf } from "@county-revenue/core";
+import { describeRefundDue, refundDue, sumOf } from "@county-revenue/core";
 import { and, eq } from "drizzle-orm";
 import type { BillRow } from "@/lib/bills/ledger";
 import { reviewItems } from "@/lib/db/schema";
@@ -18,9 +18,7 @@ export async function trackRefundDue(tx: Services, before: BillRow, bill: BillRo
     bill,
     sumOf(resolved, (item) => item.amountCents),
   );
-  const detail = bill.cancelledAt
-    ? `${formatKes(amountCents)} was paid on bill ${bill.number} after it was cancelled.`
-    : `${formatKes(amountCents)} more was paid on bill ${bill.number} than it owes.`;
+  const detail = describeRefundDue(bill, amountCents);
 
   if (open && amountCents === 0) {
     await tx.db.delete(reviewItems).where(eq(reviewItems.id, open.id));
