@@ -18,6 +18,7 @@ export default defineConfig({
     projects: [
       project("core", ["core/**/*.test.ts"]),
       project("server", ["server/{lib,test}/**/*.test.ts"]),
+      project("contract", ["contract/*.test.ts"]),
       // These two run the built command, so `npm run build -- server` comes first.
       project("command", ["server/cli/test/*.test.ts"]),
       project("live", process.env.TEST_DATABASE_URL ? ["server/cli/test/live/*.test.ts"] : []),
