@@ -1,4 +1,5 @@
-import { expect, openApp, test } from "./support";
+import { openMarket } from "../scripts/lib/live/county";
+import { expect, openApp, signIn, test } from "./support";
 
 test("an official signs in, and is still signed in after a reload", async ({ page, demo }) => {
   await openApp(page, demo);
@@ -21,4 +22,17 @@ test("the app is one page, whose hashed files are cached for good and compressed
   const missing = await request.get(`/app/index-${"0".repeat(32)}.js`);
   expect(missing.status()).toBe(404);
   expect(missing.headers()["cache-control"]).not.toContain("immutable");
+});
+
+test("a prompt is paid on the sandbox's phone, and its receipt is sent", async ({ page, demo }) => {
+  await page.goto("/");
+  await signIn(page.frameLocator("iframe"), demo);
+
+  const { api } = await demo.signIn();
+  const bill = await (await openMarket(api)).newBill();
+  await api.createPayment({ billId: bill.id, phone: bill.payerPhone, amountCents: bill.balanceCents });
+  await page.getByRole("button", { name: "Pay", exact: true }).click();
+
+  await expect(page.getByText(/DEMO .*RC-\d{8}-0001/)).toBeVisible();
+  expect(await api.getBill({ billId: bill.id })).toMatchObject({ status: "paid", balanceCents: 0 });
 });

@@ -14,7 +14,7 @@ const executable = process.env.COUNTY_REVENUE_BIN ?? inRepository("dist/county-r
 export function launchCommand(args: string[], settings: Settings = {}): Running {
   const { PATH, SystemRoot } = process.env;
   const env: Settings = { PATH, SystemRoot, ...settings };
-  return launch(process.execPath, [executable, ...args], { env: env as NodeJS.ProcessEnv });
+  return launch(process.execPath, [executable, ...args], { env });
 }
 
 export async function runCommand(

@@ -27,7 +27,7 @@ async function removeOldBuild(): Promise<void> {
 /** Next notes where it was built, and never needs to know. */
 async function forgetBuildFolder(): Promise<void> {
   const folder = inRepository("dist/server/.next");
-  const buildFolder = JSON.stringify(path.resolve(inRepository())).slice(0, -1);
+  const buildFolder = JSON.stringify(inRepository()).slice(0, -1);
   for (const name of await readdir(folder)) {
     if (!name.startsWith("required-server-files.")) continue;
     const file = path.join(folder, name);

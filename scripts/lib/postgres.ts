@@ -10,9 +10,9 @@ export interface ScratchPostgres {
   /** Of the `postgres` database, from which others can be made. */
   url: string;
   /** Stops it as a crash would, with no checkpoint. */
-  crash(): Promise<void>;
-  start(): Promise<void>;
-  remove(): Promise<void>;
+  crash: () => Promise<void>;
+  start: () => Promise<void>;
+  remove: () => Promise<void>;
 }
 
 /** Debian keeps the server's programs off the PATH. */

@@ -3,7 +3,7 @@ import { once } from "node:events";
 import path from "node:path";
 import { root } from "./setup.js";
 
-export const inRepository = (...parts: string[]): string => path.join(root, ...parts);
+export const inRepository = (...parts: string[]): string => path.resolve(root, ...parts);
 
 const env = {
   ...process.env,

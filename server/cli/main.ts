@@ -8,6 +8,7 @@ import { check } from "./commands/check";
 import { demo } from "./commands/demo";
 import { init } from "./commands/init";
 import { rebuildTotals } from "./commands/rebuildTotals";
+import { rebuildReports } from "./commands/rebuildReports";
 import { registerPaybill } from "./commands/registerPaybill";
 import { serve } from "./commands/serve";
 
@@ -78,6 +79,11 @@ program
   .command("rebuild-totals")
   .description("work out the reports' running totals afresh; bills and payments wait meanwhile")
   .action(rebuildTotals);
+
+program
+  .command("rebuild-reports")
+  .description("work out the reports' totals afresh; bills and payments wait meanwhile")
+  .action(rebuildReports);
 
 try {
   await program.parseAsync();
