@@ -4,5 +4,7 @@ import { shell } from "./lib/shell";
 
 await shell("npm run --silent build -- server");
 const postgres = await startPostgres({ durable: false });
-await shell("vitest run --project server --project live", { settings: { TEST_DATABASE_URL: postgres.url } });
+await shell("vitest run --project server --project contract --project live", {
+  settings: { TEST_DATABASE_URL: postgres.url },
+});
 await postgres.remove();

@@ -7,7 +7,6 @@ import { version } from "../../package.json";
 import { check } from "./commands/check";
 import { demo } from "./commands/demo";
 import { init } from "./commands/init";
-import { rebuildTotals } from "./commands/rebuildTotals";
 import { rebuildReports } from "./commands/rebuildReports";
 import { registerPaybill } from "./commands/registerPaybill";
 import { serve } from "./commands/serve";
@@ -74,11 +73,6 @@ program
   .command("register-paybill")
   .description("tell M-Pesa where to send Paybill payments; in production it accepts this only once")
   .action(registerPaybill);
-
-program
-  .command("rebuild-totals")
-  .description("work out the reports' running totals afresh; bills and payments wait meanwhile")
-  .action(rebuildTotals);
 
 program
   .command("rebuild-reports")

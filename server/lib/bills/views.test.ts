@@ -23,19 +23,15 @@ test("the database's balance, day and status of a bill are the ones that the rul
   const county = await startCounty();
   const { payerId, streamId, zoneId, collectorId } = await addBill(county);
   const fixed = { payerId, streamId, zoneId, collectorId, reference: "A", referenceKey: "a", quantity: 1 };
-  await county.db
-    .insert(bills)
-    .values(
-      fc
-        .sample(ledger, { seed: 2026, numRuns: 600 })
-        .map((row, n) => ({
-          ...fixed,
-          ...row,
-          unitRateCents: row.amountCents,
-          number: `${n}`,
-          payCode: `${n}`,
-        })),
-    );
+  await county.db.insert(bills).values(
+    fc.sample(ledger, { seed: 2026, numRuns: 600 }).map((row, n) => ({
+      ...fixed,
+      ...row,
+      unitRateCents: row.amountCents,
+      number: `${n}`,
+      payCode: `${n}`,
+    })),
+  );
 
   const rows = await county.db.select().from(bills).orderBy(bills.position);
   expect(rows.map((row) => row.balanceCents)).toEqual(rows.map(billBalance));

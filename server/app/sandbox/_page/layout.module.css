@@ -102,10 +102,9 @@
 
 @media (min-width: 1180px) {
   .page {
-    grid-template: "app intro intro" auto "app payer mail" minmax(0, 2fr) "app payer sms" minmax(
-        0,
-        3fr
-      ) / auto 360px minmax(0, 1fr);
+    grid-template:
+      "app intro intro" auto "app payer mail" minmax(0, 2fr) "app payer sms" minmax(0, 3fr)
+      / auto 360px minmax(0, 1fr);
     height: 896px;
     gap: 16px;
   }
