@@ -9,6 +9,7 @@ import { payers } from "./payers";
 import { collect, prompts, quickPay, verify } from "./payments";
 import { profile } from "./profile";
 import { receipts } from "./receipts";
+import { reports } from "./reports";
 import { review, statement } from "./review";
 import { signIn } from "./signIn";
 import { sync } from "./sync";
@@ -23,6 +24,7 @@ const english = {
   prompts,
   quickPay,
   receipts,
+  reports,
   review,
   statement,
   verify,
