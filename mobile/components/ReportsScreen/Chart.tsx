@@ -76,7 +76,8 @@ export function Chart<Item extends Bar>({ bars, onNarrow }: Props<Item>): ReactN
               height={PLOT_HEIGHT}
               barWidth={barWidth}
               spacing={gap}
-              initialSpacing={gap / 2}
+              // The library doubles any first gap on the web, so the labels move instead.
+              initialSpacing={0}
               endSpacing={0}
               barBorderTopLeftRadius={4}
               barBorderTopRightRadius={4}
@@ -91,7 +92,7 @@ export function Chart<Item extends Bar>({ bars, onNarrow }: Props<Item>): ReactN
               rulesColor={colors.border}
               disableScroll
             />
-            <Row gap={0} style={{ marginLeft: AXIS_WIDTH }}>
+            <Row gap={0} style={{ marginLeft: AXIS_WIDTH - gap / 2 }}>
               {bars.map(
                 (bar, at) =>
                   at % barsPerTick === 0 &&
